@@ -4,7 +4,9 @@ const never = (name, from, to) => ({ name, severity: 'error', from: { path: from
 const layers = ['app', 'components', 'store', 'lib', 'theme'];
 const downwardOnly = layers
   .slice(1)
-  .map((layer, index) => never(`${layer}-imports-downward`, `^mobile/src/${layer}/`, `^mobile/src/(${layers.slice(0, index + 1).join('|')})/`));
+  .map((layer, index) =>
+    never(`${layer}-imports-downward`, `^mobile/src/${layer}/`, `^mobile/src/(${layers.slice(0, index + 1).join('|')})/`),
+  );
 
 module.exports = {
   forbidden: [

@@ -1,0 +1,5 @@
+import type { Routes } from './route';
+
+export const friendRoutes = {} satisfies Routes;
+
+export const friendErrors = {} as const;

@@ -1,0 +1,5 @@
+import type { Routes } from './route';
+
+export const levelRoutes = {} satisfies Routes;
+
+export const levelErrors = {} as const;

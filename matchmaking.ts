@@ -1,0 +1,5 @@
+import type { Routes } from './route';
+
+export const matchmakingRoutes = {} satisfies Routes;
+
+export const matchmakingErrors = {} as const;

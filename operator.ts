@@ -1,0 +1,5 @@
+import type { Routes } from './route';
+
+export const operatorRoutes = {} satisfies Routes;
+
+export const operatorErrors = {} as const;

@@ -1,0 +1,5 @@
+import type { Routes } from './route';
+
+export const profileRoutes = {} satisfies Routes;
+
+export const profileErrors = {} as const;

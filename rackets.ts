@@ -1,0 +1,5 @@
+import type { Routes } from './route';
+
+export const racketRoutes = {} satisfies Routes;
+
+export const racketErrors = {} as const;

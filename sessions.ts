@@ -1,0 +1,5 @@
+import type { Routes } from './route';
+
+export const sessionRoutes = {} satisfies Routes;
+
+export const sessionErrors = {} as const;

@@ -1,0 +1,5 @@
+import type { Routes } from './route';
+
+export const tournamentRoutes = {} satisfies Routes;
+
+export const tournamentErrors = {} as const;

@@ -1,0 +1,5 @@
+import type { Routes } from './route';
+
+export const venueRoutes = {} satisfies Routes;
+
+export const venueErrors = {} as const;

@@ -1,0 +1,5 @@
+import type { Routes } from './route';
+
+export const watchRoutes = {} satisfies Routes;
+
+export const watchErrors = {} as const;

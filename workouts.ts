@@ -1,0 +1,5 @@
+import type { Routes } from './route';
+
+export const workoutRoutes = {} satisfies Routes;
+
+export const workoutErrors = {} as const;

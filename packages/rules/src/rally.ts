@@ -21,6 +21,11 @@ export function ralliesOf(rules: MatchRules, points: readonly Team[], picks: rea
   return played.map((rally) => ({ ...rally, server: serverOfTurn[rally.before.rotation.turn] ?? rally.before.rotation.server }));
 }
 
+/** The slot that served each point. */
+export function serversOf(rules: MatchRules, points: readonly Team[], picks: readonly ServePick[] = []): Slot[] {
+  return ralliesOf(rules, points, picks).map(({ server }) => server);
+}
+
 /**
  * The picks to store once undos have cut `points` down to the first `kept`. A correction within the game that is still
  * running stays in force. A pick for a later game is dropped, because new points could put its index into another game.
@@ -29,6 +34,6 @@ export function picksAfterUndo(rules: MatchRules, points: readonly Team[], picks
   const reached = picks.filter(({ atPoint }) => atPoint <= kept);
   if (reached.length === picks.length) return reached;
   const now = playPoints(startMatch(rules, picks), points.slice(0, kept));
-  const corrected = ralliesOf(rules, points, picks)[kept]?.server ?? now.rotation.server;
+  const corrected = serversOf(rules, points, picks)[kept] ?? now.rotation.server;
   return corrected === now.rotation.server ? reached : pickServer(reached, { atPoint: kept, slot: corrected });
 }

@@ -3,6 +3,7 @@ export type Slot = 1 | 2 | 3 | 4;
 /** One figure for each team, A first. */
 export type Pair = [number, number];
 export type Pairing = { A: [Slot, Slot]; B: [Slot, Slot] };
+export type BySlot<T> = Record<Slot, T>;
 
 export const SLOTS: readonly Slot[] = [1, 2, 3, 4];
 export const TEAMS: readonly Team[] = ['A', 'B'];
@@ -47,4 +48,8 @@ export function totalOf([a, b]: Pair): number {
 export function leaderOf([a, b]: Pair): Team | null {
   if (a === b) return null;
   return a > b ? 'A' : 'B';
+}
+
+export function bySlot<T>(valueOf: (slot: Slot) => T): BySlot<T> {
+  return { 1: valueOf(1), 2: valueOf(2), 3: valueOf(3), 4: valueOf(4) };
 }

@@ -1,0 +1,12 @@
+import * as SecureStore from 'expo-secure-store';
+
+const KEY = 'token';
+
+// Queued points are sent while the phone lies locked in a bag.
+const options = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+export const tokenStore = {
+  read: (): Promise<string | null> => SecureStore.getItemAsync(KEY, options),
+  write: (token: string): Promise<void> => SecureStore.setItemAsync(KEY, token, options),
+  remove: (): Promise<void> => SecureStore.deleteItemAsync(KEY, options),
+};

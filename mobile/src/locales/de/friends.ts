@@ -1,0 +1,3 @@
+import type en from '../en/friends';
+
+export default {} satisfies typeof en;

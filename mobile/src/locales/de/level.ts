@@ -1,0 +1,3 @@
+import type en from '../en/level';
+
+export default {} satisfies typeof en;

@@ -1,0 +1,3 @@
+import type en from '../en/matchmaking';
+
+export default {} satisfies typeof en;

@@ -1,0 +1,3 @@
+import type en from '../en/rackets';
+
+export default {} satisfies typeof en;

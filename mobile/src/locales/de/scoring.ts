@@ -1,0 +1,3 @@
+import type en from '../en/scoring';
+
+export default {} satisfies typeof en;

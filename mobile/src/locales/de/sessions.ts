@@ -1,0 +1,3 @@
+import type en from '../en/sessions';
+
+export default {} satisfies typeof en;

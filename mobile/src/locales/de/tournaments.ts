@@ -1,0 +1,3 @@
+import type en from '../en/tournaments';
+
+export default {} satisfies typeof en;

@@ -1,0 +1,3 @@
+import type en from '../en/venues';
+
+export default {} satisfies typeof en;

@@ -1,0 +1,3 @@
+import type en from '../en/video';
+
+export default {} satisfies typeof en;

@@ -1,5 +1,7 @@
 module.exports = (api) => {
-  api.cache(true);
   // Paper's plugin turns imports of its index into imports of single components.
-  return { presets: ['babel-preset-expo'], plugins: ['react-native-paper/babel'] };
+  const plugins = ['react-native-paper/babel'];
+  // Jest runs CommonJS, in which `import()` would need an experimental flag.
+  if (api.env('test')) plugins.push('@babel/plugin-transform-dynamic-import');
+  return { presets: ['babel-preset-expo'], plugins };
 };

@@ -64,7 +64,11 @@ test('a watch is signed out from Devices after a question', async () => {
     { id: 'phone', name: 'iPhone 17', kind: 'phone', current: true, ...seen },
     { id: 'watch', name: 'Apple Watch', kind: 'watch', current: false, ...seen },
   ];
-  const replies = { 'GET /me/devices': () => page([...devices]), 'GET /me/passkeys': page([]), 'DELETE /me/devices/:id': () => void devices.pop() };
+  const replies = {
+    'GET /me/devices': () => page([...devices]),
+    'GET /me/passkeys': page([]),
+    'DELETE /me/devices/:id': () => void devices.pop(),
+  };
   const { calls } = await renderScreen(<Devices />, { replies });
 
   fireEvent.press(await screen.findByRole('button', { name: 'Sign out: Apple Watch' }));

@@ -13,7 +13,9 @@ test('English and German have the same keys', () => {
 });
 
 test('no text is empty, and a translation fills in the same values', () => {
-  const faulty = [...english].filter(([key, text]) => !text || !german.get(key) || `${placeholders(text)}` !== `${placeholders(german.get(key))}`);
+  const faulty = [...english].filter(
+    ([key, text]) => !text || !german.get(key) || `${placeholders(text)}` !== `${placeholders(german.get(key))}`,
+  );
   expect(faulty).toEqual([]);
 });
 
@@ -23,7 +25,9 @@ test('every plural has both forms', () => {
 });
 
 test('an error is worded by its code, else by the server', () => {
-  expect(errorText({ status: errorStatus.username_taken, code: 'username_taken', message: 'taken' })).toBe('That username is taken. Try another.');
+  expect(errorText({ status: errorStatus.username_taken, code: 'username_taken', message: 'taken' })).toBe(
+    'That username is taken. Try another.',
+  );
   expect(errorText({ status: 400, code: 'from_a_newer_server', message: 'Say this' })).toBe('Say this');
   expect(errorText(undefined)).toBe('That didn’t work. Try again.');
 });

@@ -34,7 +34,12 @@ function answerFrom(replies, calls) {
   };
   return async (config) => {
     const key = Object.keys(replies).find((each) => isRoute(each, config));
-    const call = { key, url: config.url, query: config.params, body: typeof config.data === 'string' ? JSON.parse(config.data) : config.data };
+    const call = {
+      key,
+      url: config.url,
+      query: config.params,
+      body: typeof config.data === 'string' ? JSON.parse(config.data) : config.data,
+    };
     calls.push(call);
     if (!key) throw new AxiosError('Network Error', 'ERR_NETWORK', config);
     const data = (typeof replies[key] === 'function' ? await replies[key](call) : replies[key]) ?? {};

@@ -2,7 +2,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 process.env.EXPO_PUBLIC_SERVER_URL = 'http://localhost:3000';
 
-jest.mock('@react-native-async-storage/async-storage', () => jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
 jest.mock('@react-native-community/netinfo', () => jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'));
 jest.mock('react-native-safe-area-context', () => jest.requireActual('react-native-safe-area-context/jest/mock').default);
 jest.mock('expo-crypto', () => ({ getRandomValues: (bytes) => jest.requireActual('node:crypto').randomFillSync(bytes) }));
@@ -33,7 +35,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 // Screens are rendered one at a time. The browser tests cover the real router and the real socket.
 jest.mock('expo-router', () => {
   const { useEffect } = jest.requireActual('react');
-  const router = Object.fromEntries(['push', 'replace', 'navigate', 'back', 'dismissTo', 'dismissAll', 'setParams'].map((name) => [name, jest.fn()]));
+  const router = Object.fromEntries(
+    ['push', 'replace', 'navigate', 'back', 'dismissTo', 'dismissAll', 'setParams'].map((name) => [name, jest.fn()]),
+  );
   const useParams = jest.fn(() => ({}));
   return {
     router: Object.assign(router, { canGoBack: () => true, canDismiss: () => true }),
@@ -52,7 +56,12 @@ jest.mock('expo-router', () => {
 jest.mock('socket.io-client', () => ({
   io: () => {
     const socket = Object.assign(new (jest.requireActual('node:events').EventEmitter)(), { connected: false, io: {} });
-    return Object.assign(socket.setMaxListeners(0), { connect: () => socket, disconnect: () => socket, close: () => socket, timeout: () => socket });
+    return Object.assign(socket.setMaxListeners(0), {
+      connect: () => socket,
+      disconnect: () => socket,
+      close: () => socket,
+      timeout: () => socket,
+    });
   },
 }));
 

@@ -5,15 +5,16 @@ import { api, mutation, query, topicsChanged } from './api';
 import type { AppThunk } from './reducer';
 import { startSession } from './session';
 
-export const { useDevicesQuery, usePasskeysQuery, useDemoPlayersQuery, useRevokeDeviceMutation, useRemovePasskeyMutation } = api.injectEndpoints({
-  endpoints: (build) => ({
-    devices: query(build, 'GET /me/devices', ['devices']),
-    passkeys: query(build, 'GET /me/passkeys', ['devices']),
-    demoPlayers: query(build, 'GET /demo/players'),
-    revokeDevice: mutation(build, 'DELETE /me/devices/:id', ['devices']),
-    removePasskey: mutation(build, 'DELETE /me/passkeys/:id', ['devices']),
-  }),
-});
+export const { useDevicesQuery, usePasskeysQuery, useDemoPlayersQuery, useRevokeDeviceMutation, useRemovePasskeyMutation } =
+  api.injectEndpoints({
+    endpoints: (build) => ({
+      devices: query(build, 'GET /me/devices', ['devices']),
+      passkeys: query(build, 'GET /me/passkeys', ['devices']),
+      demoPlayers: query(build, 'GET /demo/players'),
+      revokeDevice: mutation(build, 'DELETE /me/devices/:id', ['devices']),
+      removePasskey: mutation(build, 'DELETE /me/passkeys/:id', ['devices']),
+    }),
+  });
 
 export const signInWithCode =
   (requestId: string, code: string): AppThunk<Promise<void>> =>

@@ -21,14 +21,24 @@ export function DeviceList(): ReactElement {
           <Rows>
             {items.map(({ id, name, kind, current, lastSeenAt }) =>
               current ? (
-                <Row key={id} icon={ICONS[kind]} label={name} detail={t(`devices.kind.${kind}`)} trailing={<Tag label={t('devices.current')} />} />
+                <Row
+                  key={id}
+                  icon={ICONS[kind]}
+                  label={name}
+                  detail={t(`devices.kind.${kind}`)}
+                  trailing={<Tag label={t('devices.current')} />}
+                />
               ) : (
                 <RemovableRow
                   key={id}
                   icon={ICONS[kind]}
                   name={name}
                   detail={joinFacts(t(`devices.kind.${kind}`), dates.ago(lastSeenAt))}
-                  wording={{ verb: t('devices.revoke'), question: t('devices.revokeQuestion', { name }), consequence: t('devices.revokeConsequence') }}
+                  wording={{
+                    verb: t('devices.revoke'),
+                    question: t('devices.revokeQuestion', { name }),
+                    consequence: t('devices.revokeConsequence'),
+                  }}
                   remove={() => revoke({ params: { id } }).unwrap()}
                 />
               ),

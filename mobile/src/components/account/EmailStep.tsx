@@ -25,7 +25,12 @@ export function EmailStep({ email, sendCode }: { email: string; sendCode: (email
   const idle = !code.error && !passkey.error && !code.busy && !passkey.busy;
 
   return (
-    <StepScreen step={1} title={t('email.title')} lead={t('email.lead')} footer={<Button grow label={t('email.send')} iconAfter="arrow-forward" loading={code.busy} onPress={submit} />}>
+    <StepScreen
+      step={1}
+      title={t('email.title')}
+      lead={t('email.lead')}
+      footer={<Button grow label={t('email.send')} iconAfter="arrow-forward" loading={code.busy} onPress={submit} />}
+    >
       {expired && <Notice text={t('expired')} />}
       {idle && <ErrorNotice error={config.error} onRetry={config.refetch} />}
       {config.data?.demo && <SamplePlayers />}

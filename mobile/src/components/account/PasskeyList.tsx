@@ -28,7 +28,11 @@ export function PasskeyList(): ReactElement {
                   key={id}
                   icon="key-outline"
                   name={name}
-                  detail={lastUsedAt ? t('passkey.usedOn', { date: dates.date(lastUsedAt) }) : t('passkey.addedOn', { date: dates.date(createdAt) })}
+                  detail={
+                    lastUsedAt
+                      ? t('passkey.usedOn', { date: dates.date(lastUsedAt) })
+                      : t('passkey.addedOn', { date: dates.date(createdAt) })
+                  }
                   wording={{ verb: t('common:remove'), question: t('passkey.removeQuestion'), consequence: t('passkey.removeConsequence') }}
                   remove={() => remove({ params: { id } }).unwrap()}
                 />

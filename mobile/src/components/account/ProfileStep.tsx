@@ -17,7 +17,9 @@ export function ProfileStep({ onLeave }: { onLeave: () => void }): ReactElement 
   const dispatch = useAppDispatch();
   const [updateMe] = useUpdateMeMutation();
   const [claimUsername] = useClaimUsernameMutation();
-  const { control, handleSubmit, setError } = useForm<Profile>({ defaultValues: { username: '', displayName: '', country: deviceCountry() ?? '' } });
+  const { control, handleSubmit, setError } = useForm<Profile>({
+    defaultValues: { username: '', displayName: '', country: deviceCountry() ?? '' },
+  });
 
   // The username comes last, because having one is what ends this step.
   const save = useTask(async ({ username, displayName, country }: Profile) => {

@@ -13,7 +13,9 @@ type Props = {
 export function RemovableRow({ icon, name, detail, wording, remove }: Props): ReactElement {
   const [asking, setAsking] = useState(false);
   const removal = useTask(() => remove().then(() => setAsking(false)));
-  const button = <Button small variant="text" color="coral" label={wording.verb} name={`${wording.verb}: ${name}`} onPress={() => setAsking(true)} />;
+  const button = (
+    <Button small variant="text" color="coral" label={wording.verb} name={`${wording.verb}: ${name}`} onPress={() => setAsking(true)} />
+  );
   return (
     <>
       <Row icon={icon} label={name} detail={detail} actions={button} />

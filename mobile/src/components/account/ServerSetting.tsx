@@ -28,7 +28,12 @@ export function ServerSetting({ onChanged }: { onChanged: () => void }): ReactEl
       <Rows>
         <Row icon="server-outline" label={t('server.title')} value={address || t('common:choose')} onPress={() => setOpen(true)} />
       </Rows>
-      <Sheet visible={open} title={t('server.title')} onClose={() => setOpen(false)} footer={<Button grow label={t('common:save')} loading={formState.isSubmitting} onPress={submit} />}>
+      <Sheet
+        visible={open}
+        title={t('server.title')}
+        onClose={() => setOpen(false)}
+        footer={<Button grow label={t('common:save')} loading={formState.isSubmitting} onPress={submit} />}
+      >
         <FormField
           control={control}
           name="address"

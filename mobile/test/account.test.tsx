@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, waitForElementToBeRemoved } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import Devices from '@/app/(app)/settings/devices';
 import SignIn from '@/app/sign-in';
@@ -22,7 +22,7 @@ test('a first sign-in asks for e-mail, code and username, and then follows the l
 
   fireEvent.changeText(screen.getByLabelText('E-mail'), 'lena@');
   press('Send code');
-  await screen.findByText('Enter an address like you@example.com.', {}, { timeout: 60_000 });
+  await screen.findByText('Enter an address like you@example.com.');
   fireEvent.changeText(screen.getByLabelText('E-mail'), ' lena@example.com ');
   press('Send code');
 
@@ -73,7 +73,7 @@ test('a watch is signed out from Devices after a question', async () => {
 
   fireEvent.press(await screen.findByRole('button', { name: 'Sign out: Apple Watch' }));
   fireEvent.press(screen.getByLabelText('Sign out'));
-  await waitFor(() => expect(screen.queryByText('Apple Watch')).toBeNull());
+  await waitForElementToBeRemoved(() => screen.queryByText('Apple Watch'));
   expect(calls.map(({ url }) => url)).toContain('/api/me/devices/watch');
   expect(screen.getByText('This device')).toBeOnTheScreen();
 });

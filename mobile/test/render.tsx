@@ -69,4 +69,6 @@ afterEach(async () => {
   await store.dispatch(endSession('left'));
   store.dispatch(api.util.resetApiState());
   jest.clearAllMocks();
+  // The store tells its subscribers on the next frame, which must not outlive the test.
+  await new Promise(requestAnimationFrame);
 });

@@ -1,8 +1,8 @@
-import { configureFonts, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, MD3LightTheme } from 'react-native-paper';
 import { colors, radius } from './tokens';
 import { fonts } from './typography';
 
-export const paperTheme: MD3Theme = {
+export const paperTheme: typeof MD3LightTheme = {
   ...MD3LightTheme,
   roundness: radius.xs,
   fonts: configureFonts({ config: { fontFamily: fonts.body, letterSpacing: 0 } }),

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,6 +9,7 @@ import { Notice } from './Notice';
 import { QueryView, usableData, type QueryState } from './QueryView';
 import { RowDivider } from './Rows';
 import { Spinner } from './Spinner';
+import { VirtualList } from './VirtualList';
 
 type PagedQuery<Item> = QueryState<Pages<Item>> & { hasNextPage?: boolean; isFetchingNextPage?: boolean; fetchNextPage: () => unknown };
 
@@ -48,15 +48,13 @@ export function List<Item>({ query, items, renderItem, keyOf, header, footer, em
 
   return (
     <View style={styles.bleed}>
-      <FlashList
+      <VirtualList
         data={shown}
         renderItem={({ item, index }) => frame(item, index)}
         keyExtractor={keyOf}
         onEndReached={loadMore}
         onEndReachedThreshold={1}
-        maintainVisibleContentPosition={STAY_AT_TOP}
         keyboardShouldPersistTaps="handled"
-        tabIndex={0}
         contentContainerStyle={styles.content}
         ListHeaderComponent={header ? <Column style={styles.spaced}>{header}</Column> : null}
         ListEmptyComponent={query ? <QueryView query={query}>{() => empty}</QueryView> : <>{empty}</>}
@@ -71,9 +69,6 @@ export function List<Item>({ query, items, renderItem, keyOf, header, footer, em
     </View>
   );
 }
-
-// New items arrive at the top, and would otherwise be added out of sight.
-const STAY_AT_TOP = { disabled: true };
 
 const styles = StyleSheet.create({
   // Reaches the screen's edges, so that the cards' shadows are not cut off.

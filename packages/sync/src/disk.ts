@@ -33,7 +33,8 @@ export class Disk {
   }
 
   async read(matchId: string): Promise<Stored> {
-    const values = new Map((await this.storage.read(await this.keys(matchId))).map(([key, value]) => [key, parse(value)]));
+    const keys = await this.keys(matchId);
+    const values = new Map(await Promise.all(keys.map(async (key) => [key, await this.storage.read(key)] as const)));
     const items = [...values].flatMap(([key, value]) => (value && key.startsWith(this.key(matchId, 'item.')) ? [value as Item] : []));
     const head = values.get(this.key(matchId, 'match')) as Omit<Copy, 'log'> | undefined;
     const log: MatchEvent[] = [];
@@ -47,7 +48,7 @@ export class Disk {
   }
 
   removeItems(matchId: string, items: readonly Item[]): Promise<void> {
-    return this.storage.remove(items.map(({ id }) => this.key(matchId, `item.${id}`)));
+    return this.remove(items.map(({ id }) => this.key(matchId, `item.${id}`)));
   }
 
   /** `stored` is how many events of the log are on disk already. */
@@ -59,11 +60,11 @@ export class Disk {
   }
 
   async removeCopy(matchId: string): Promise<void> {
-    await this.storage.remove((await this.keys(matchId)).filter((key) => !key.startsWith(this.key(matchId, 'item.'))));
+    await this.remove((await this.keys(matchId)).filter((key) => !key.startsWith(this.key(matchId, 'item.'))));
   }
 
   async removeMatch(matchId: string): Promise<void> {
-    await this.storage.remove(await this.keys(matchId));
+    await this.remove(await this.keys(matchId));
   }
 
   private key(matchId: string, name: string): string {
@@ -74,22 +75,16 @@ export class Disk {
     return (await this.storage.keys()).filter((key) => key.startsWith(this.key(matchId, '')));
   }
 
+  private async remove(keys: string[]): Promise<void> {
+    await Promise.all(keys.map((key) => this.storage.remove(key)));
+  }
+
   private async write(key: string, value: unknown): Promise<void> {
-    const text = JSON.stringify(value);
     try {
-      await this.storage.write(key, text);
+      await this.storage.write(key, value);
     } catch {
       await this.makeRoom();
-      await this.storage.write(key, text);
+      await this.storage.write(key, value);
     }
-  }
-}
-
-/** One damaged value must not hide the others. */
-function parse(text: string | null): unknown {
-  try {
-    return JSON.parse(text ?? 'null') ?? undefined;
-  } catch {
-    return undefined;
   }
 }

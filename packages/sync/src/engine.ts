@@ -35,8 +35,13 @@ export class SyncEngine {
     };
   }
 
+  get deviceId(): string {
+    return this.options.deviceId;
+  }
+
   /** Loads the store and starts sending. If the store cannot be read it rejects, and may be called again. */
   start(): Promise<void> {
+    this.stopped = false;
     this.loading ??= this.load().catch((error: unknown) => {
       this.loading = undefined;
       throw error;
@@ -47,6 +52,7 @@ export class SyncEngine {
   stop(): void {
     this.stopped = true;
     this.stopWatching?.();
+    this.stopWatching = this.loading = undefined;
     for (const { courier } of this.entries.values()) courier.rest();
   }
 
@@ -71,6 +77,13 @@ export class SyncEngine {
 
   views = (): MatchView[] => (this.all ??= [...this.entries.keys()].map((matchId) => this.view(matchId)));
 
+  /** The matches on the server whose changes this device wants to hear of. */
+  rooms(): string[] {
+    return [...this.entries.values()].flatMap(({ record: { id, copy }, followers }) =>
+      copy.match && (followers > 0 || isRunning(copy.match)) ? [id] : [],
+    );
+  }
+
   scorer(matchId: string): Scorer {
     return this.entry(matchId).scorer;
   }
@@ -89,6 +102,7 @@ export class SyncEngine {
 
   /** Flushes, refetches the matches that are running or on screen, and finds those started on another device. */
   async catchUp(): Promise<void> {
+    if (this.stopped) return;
     await this.start();
     for (const { record, courier, followers } of this.entries.values()) {
       const { match } = record.shown;
@@ -109,7 +123,10 @@ export class SyncEngine {
     entry.courier.refresh();
     const stopPolling = this.every(POLL_MS, () => this.hasSocket || entry.courier.refresh());
     const stopBeating = scoring ? this.every(HEARTBEAT_MS, () => void this.beat(entry)) : undefined;
-    if (scoring) void this.start().then(() => entry.courier.run().then(() => this.beat(entry)), noop);
+    if (scoring)
+      void Promise.allSettled([this.loading])
+        .then(() => entry.courier.run())
+        .then(() => this.beat(entry));
     return () => {
       entry.followers--;
       stopPolling();

@@ -1,12 +1,14 @@
 import type { DeviceKind, Match, MatchPlayer, Presence, RouteInput, RouteKey, RouteReply, SetAsideTaps } from '@padel/contract';
 import type { MatchRules, Score, Slot, Team } from '@padel/rules';
 
+/** Values are JSON. */
 export type Storage = {
-  keys(): Promise<readonly string[]>;
-  read(keys: readonly string[]): Promise<readonly (readonly [string, string | null])[]>;
+  keys(): Promise<string[]>;
+  /** Null for a value that is missing or damaged. */
+  read(key: string): Promise<unknown>;
   /** Rejects when the value was not stored. */
-  write(key: string, value: string): Promise<void>;
-  remove(keys: readonly string[]): Promise<void>;
+  write(key: string, value: unknown): Promise<void>;
+  remove(key: string): Promise<void>;
   /** Reports keys that another engine on the same storage changed, such as a second browser tab. */
   watch?(onChange: (key: string) => void): () => void;
 };

@@ -1,3 +1,103 @@
 import type en from '../en/sync';
 
-export default {} satisfies typeof en;
+export default {
+  versus: '{{a}} gegen {{b}}',
+  retry: 'Erneut versuchen',
+  decide: 'Entscheiden',
+  tag: {
+    name: 'Abgleich: {{status}}',
+    synced: 'Synchron',
+    sending: 'Sendet',
+    offline: 'Offline',
+    waiting_one: '{{count}} wartet',
+    waiting_other: '{{count}} warten',
+    question: 'Stand prüfen',
+    parked: 'Nicht gesendet',
+  },
+  sheet: {
+    title: 'Abgleich',
+    synced: 'Alles ist auf dem Server.',
+    offline: 'Keine Verbindung. Zähl weiter: Deine Eingaben werden hier gespeichert und später gesendet.',
+    unsent: 'Auf diesem Gerät gespeichert. Wird gesendet, sobald der Server antwortet.',
+    waiting_one: '{{count}} Eingabe ist auf diesem Gerät gespeichert und wird gesendet, sobald der Server antwortet.',
+    waiting_other: '{{count}} Eingaben sind auf diesem Gerät gespeichert und werden gesendet, sobald der Server antwortet.',
+    question_one: '{{count}} Eingabe fehlt im Spielstand.',
+    question_other: '{{count}} Eingaben fehlen im Spielstand.',
+    devices: 'In diesem Match',
+  },
+  device: { phone: 'Handy', web: 'Browser', watch: 'Uhr', this: 'Dieses Gerät' },
+  ask: {
+    title: 'Welcher Stand stimmt?',
+    keep: 'Gemeinsamen Stand behalten',
+    here: {
+      message_one: 'Ein anderes Gerät hat gezählt, während deine Eingabe wartete. Sie bleibt gespeichert, bis du wählst.',
+      message_other: 'Ein anderes Gerät hat gezählt, während deine {{count}} Eingaben warteten. Sie bleiben gespeichert, bis du wählst.',
+      mine: 'Meinen Stand nehmen',
+      after: 'Meine Punkte anhängen',
+    },
+    watch: {
+      message_one: 'Ein anderes Gerät hat gezählt, während die Eingabe deiner Uhr wartete. Sie bleibt gespeichert, bis du wählst.',
+      message_other:
+        'Ein anderes Gerät hat gezählt, während {{count}} Eingaben deiner Uhr warteten. Sie bleiben gespeichert, bis du wählst.',
+      mine: 'Stand der Uhr nehmen',
+      after: 'Punkte der Uhr anhängen',
+    },
+  },
+  offer: {
+    title: 'Eine Eingabe zählt nicht',
+    point: 'Punkt für {{team}}',
+    undo: 'Rückgängig',
+    here: 'Ein anderes Gerät war schneller. Deine Eingabe von {{time}} ({{what}}) wurde zurückgestellt.',
+    watch: 'Ein anderes Gerät war schneller. Die Eingabe deiner Uhr von {{time}} ({{what}}) wurde zurückgestellt.',
+    now: 'Stand jetzt',
+    withIt: 'Mit dieser Eingabe',
+    leave: 'Weglassen',
+    add: 'Trotzdem zählen',
+  },
+  repeat: {
+    watch: 'Schon auf der Uhr gezählt. Noch einen Punkt?',
+    device: 'Schon auf einem anderen Gerät gezählt. Noch einen Punkt?',
+    message: '{{team}} haben gerade einen Punkt bekommen. Es steht {{score}}.',
+    same: 'Derselbe Punkt',
+    add: 'Noch einen',
+  },
+  unsaved: {
+    title: 'Nicht gespeichert',
+    message: 'Der Speicher dieses Geräts ist voll, deine letzte Eingabe zählt deshalb nicht. Schaff etwas Platz und versuch es erneut.',
+  },
+  parked: {
+    match: 'Dieses Match wurde nicht gesendet',
+    taps_one: '{{count}} Eingabe wurde nicht gesendet',
+    taps_other: '{{count}} Eingaben wurden nicht gesendet',
+    server: 'Deine Wahl des Aufschlags wurde nicht gesendet',
+    end: 'Das Match wurde nicht beendet',
+    note: 'Deine Notiz wurde nicht gesendet',
+    score: 'Dein Stand: {{score}}',
+    discard: 'Verwerfen',
+    forGood: 'Endgültig verwerfen',
+    keep: 'Behalten',
+    endAnyway: 'Trotzdem beenden',
+  },
+  reason: {
+    match_closed: 'Das Match wurde vorher auf einem anderen Gerät beendet. Wer es gestartet hat, kann das Ergebnis ändern.',
+    match_deleted: 'Das Match wurde gelöscht.',
+    not_found: 'Der Server führt dich nicht mehr in diesem Match.',
+    played_on: 'Der Stand hat sich auf einem anderen Gerät geändert, nachdem du beendet hast.',
+    other: 'Der Server hat es abgelehnt.',
+  },
+  notice: {
+    question: 'Zwei Geräte haben ein Match verschieden gezählt.',
+    parked: 'Ein Teil eines Matches konnte nicht gesendet werden.',
+    open: 'Ansehen',
+  },
+  signOut: {
+    action: 'Abmelden',
+    title: 'Jetzt abmelden?',
+    message_one:
+      '{{count}} Match hat Änderungen, die nur auf diesem Gerät liegen. Behältst du sie, werden sie bei deiner nächsten Anmeldung hier gesendet.',
+    message_other:
+      '{{count}} Matches haben Änderungen, die nur auf diesem Gerät liegen. Behältst du sie, werden sie bei deiner nächsten Anmeldung hier gesendet.',
+    keep: 'Behalten und abmelden',
+    discard: 'Verwerfen und abmelden',
+  },
+} satisfies typeof en;

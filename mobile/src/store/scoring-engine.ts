@@ -104,9 +104,9 @@ export const EngineContext = createContext<SyncEngine | null>(null);
 
 export function useSyncEngine(): SyncEngine {
   const dispatch = useAppDispatch();
-  const session = useAppSelector((state) => state.session);
+  const userId = useAppSelector(({ session }) => session.user?.id ?? '');
   const provided = useContext(EngineContext);
-  const engine = provided ?? playerEngine(session.user?.id ?? '', dispatch);
+  const engine = provided ?? playerEngine(userId, dispatch);
   useEffect(() => {
     if (!provided) startPlayerEngine(engine);
   }, [provided, engine]);

@@ -10,6 +10,9 @@ const sources = join(import.meta.dirname, '../src');
 const output = join(import.meta.dirname, '../public/fonts');
 const icons = '@expo/vector-icons/build/vendor/react-native-vector-icons';
 
+// Kerning, accents and tabular figures.
+const FEATURES = ['kern', 'ccmp', 'mark', 'tnum'];
+
 const span = (first, last) => Array.from({ length: last - first + 1 }, (_, index) => first + index);
 const range = (codes) => codes.map((code) => `U+${code.toString(16)}`).join(',');
 
@@ -26,7 +29,7 @@ async function iconsInUse() {
 async function cut({ file, family, source, common, rest, display }) {
   const font = await readFile(resolve(source));
   const face = async (name, codes, unicodeRange) => {
-    await writeFile(join(output, `${name}.woff2`), await subsetFont(font, String.fromCodePoint(...codes), { targetFormat: 'woff2' }));
+    await writeFile(join(output, `${name}.woff2`), await subsetFont(font, String.fromCodePoint(...codes), { targetFormat: 'woff2', keepFeatures: FEATURES }));
     return `@font-face{font-family:${family};src:url(${name}.woff2);font-display:${display};unicode-range:${unicodeRange}}\n`;
   };
   // Where two faces cover a character, the later one wins.

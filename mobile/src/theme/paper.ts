@@ -1,13 +1,13 @@
-import { configureFonts, MD3LightTheme } from 'react-native-paper';
+import { configureFonts } from 'react-native-paper';
 import { colors, radius } from './tokens';
 import { fonts } from './typography';
 
-export const paperTheme: typeof MD3LightTheme = {
-  ...MD3LightTheme,
+/** Not built on Paper's own light theme, whose import brings the whole library into the bundle. */
+export const paperTheme = {
+  dark: false,
   roundness: radius.xs,
   fonts: configureFonts({ config: { fontFamily: fonts.body, letterSpacing: 0 } }),
   colors: {
-    ...MD3LightTheme.colors,
     primary: colors.green,
     onPrimary: colors.white,
     primaryContainer: colors.greenTint,

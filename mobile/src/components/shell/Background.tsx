@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
+import { SyncRunner } from '@/components/sync/SyncRunner';
 import { useMeQuery } from '@/store/session';
 
 /** What runs on every screen while a player is signed in. */
 export function Background(): ReactElement {
   useMeQuery();
-  return <></>;
+  return <SyncRunner />;
 }

@@ -6,6 +6,7 @@ import { request, sessionToken, toApiError, type InputOf } from '@/lib/http';
 import { getDeviceId, newId } from '@/lib/ids';
 import { onForeground, onNetworkChange, isOnline } from '@/lib/network';
 import { outboxStorage } from '@/lib/outboxStorage';
+import { installServiceWorker } from '@/lib/serviceWorker';
 import { openSocket, socket, type AppSocket } from '@/lib/socket';
 import { topicsChanged } from './api';
 import { useAppDispatch, useAppSelector } from './hooks';
@@ -79,6 +80,7 @@ function run(engine: SyncEngine, source: AppSocket): () => void {
   engine.noticeSocket(source.connected);
   if (!isOnline()) engine.noticeOffline();
   catchUp();
+  installServiceWorker();
 
   return () => {
     listen('off');

@@ -8,7 +8,7 @@ const events = (text) =>
     id,
     team: kind === 'U' ? null : kind,
     undo: kind === 'U',
-    createdAt: new Date(seconds * 1000).toISOString(),
+    createdAt: new Date(Math.round(seconds * 1000)).toISOString(),
   }));
 const ids = (taps) => taps.map(({ id }) => id).join('');
 

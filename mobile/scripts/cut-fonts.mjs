@@ -29,7 +29,10 @@ async function iconsInUse() {
 async function cut({ file, family, source, common, rest, display }) {
   const font = await readFile(resolve(source));
   const face = async (name, codes, unicodeRange) => {
-    await writeFile(join(output, `${name}.woff2`), await subsetFont(font, String.fromCodePoint(...codes), { targetFormat: 'woff2', keepFeatures: FEATURES }));
+    await writeFile(
+      join(output, `${name}.woff2`),
+      await subsetFont(font, String.fromCodePoint(...codes), { targetFormat: 'woff2', keepFeatures: FEATURES }),
+    );
     return `@font-face{font-family:${family};src:url(${name}.woff2);font-display:${display};unicode-range:${unicodeRange}}\n`;
   };
   // Where two faces cover a character, the later one wins.

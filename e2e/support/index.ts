@@ -22,7 +22,6 @@ export function sessionState(origin: string, { token, user }: Pick<Player, 'toke
 
 export const test = base.extend<Fixtures, { server: TestServer }>({
   server: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
     async ({}, use) => {
       const server = await startServer();
       await use(server);

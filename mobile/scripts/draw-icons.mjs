@@ -1,4 +1,5 @@
 // Renders every icon of the app from assets/mark.svg.
+import { Buffer } from 'node:buffer';
 import { mkdir, readFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import sharp from 'sharp';

@@ -89,7 +89,7 @@ function run(engine: SyncEngine, source: AppSocket): () => void {
   };
 }
 
-let player: { engine: SyncEngine; token: string; stop?: () => void } | undefined;
+let player: { engine: SyncEngine; token: string; running?: boolean } | undefined;
 
 function playerEngine(userId: string, dispatch: AppDispatch): SyncEngine {
   const token = sessionToken.get() ?? '';
@@ -117,11 +117,13 @@ export function useSyncEngine(): SyncEngine {
 
 /** It runs from its first use until the player's token changes, whichever screen is open. */
 function startPlayerEngine(engine: SyncEngine): void {
-  if (player?.engine !== engine || player.stop || player.token !== sessionToken.get()) return;
-  const stop = (player.stop = run(engine, socket));
+  if (player?.engine !== engine || player.running || player.token !== sessionToken.get()) return;
+  const started = Object.assign(player, { running: true });
+  const stop = run(engine, socket);
   const unsubscribe = sessionToken.subscribe(() => {
     unsubscribe();
     stop();
+    started.token = '';
   });
 }
 

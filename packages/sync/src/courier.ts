@@ -78,7 +78,8 @@ export class Courier {
 
   private next(): Request | undefined {
     const { outbox, copy, refusals } = this.record;
-    if (this.cancelRetry || !this.link.mayCall() || refusals.has('match')) return undefined;
+    if (this.cancelRetry || !this.link.mayCall()) return undefined;
+    if (refusals.has('match')) return this.fetch && !outbox.create ? this.fetchRequest() : undefined;
     const fetchFirst = this.fetch === 'first' || outbox.needsLog || (!copy.match && holdsWork(outbox));
     if (fetchFirst && !outbox.create) return this.fetchRequest();
     const isStale = this.fetch !== undefined || this.heardVersion > (copy.match?.version ?? 0);
@@ -90,13 +91,14 @@ export class Courier {
       const wanted = this.fetch ?? 'last';
       this.fetch = undefined;
       this.heardVersion = 0;
-      let fetched = false;
+      let answered = false;
       try {
         const failure = await fetchLog(this.context);
-        fetched = !failure;
+        answered = !failure || connectionAfter(failure) === 'online';
+        if (!failure) this.record.clearRefusal('match');
         return failure;
       } finally {
-        if (!fetched) this.fetch = wanted;
+        if (!answered) this.fetch = wanted;
       }
     };
     return { what: 'match', send };

@@ -106,7 +106,6 @@ export class SyncEngine {
     await this.start();
     for (const { record, courier, followers } of this.entries.values()) {
       const { match } = record.shown;
-      if (followers > 0 && !record.shown.unsent) record.clearRefusal('match');
       if (followers > 0 || (match && isRunning(match))) courier.refresh();
     }
     await this.flush();
@@ -122,15 +121,11 @@ export class SyncEngine {
     entry.followers++;
     entry.courier.refresh();
     const stopPolling = this.every(POLL_MS, () => this.hasSocket || entry.courier.refresh());
-    const stopBeating = scoring ? this.every(HEARTBEAT_MS, () => void this.beat(entry)) : undefined;
-    if (scoring)
-      void Promise.allSettled([this.loading])
-        .then(() => entry.courier.run())
-        .then(() => this.beat(entry));
+    const stopBeating = scoring ? this.keepBeating(entry) : noop;
     return () => {
       entry.followers--;
       stopPolling();
-      stopBeating?.();
+      stopBeating();
     };
   }
 
@@ -180,7 +175,7 @@ export class SyncEngine {
     await Promise.all((await this.disk.matchIds()).map((matchId) => this.entry(matchId).record.load()));
     this.ready = true;
     this.changed(this.entries.values());
-    for (const { record } of this.entries.values()) record.tidy();
+    for (const { record } of this.entries.values()) if (record.outbox.spent.length > 0) record.tidy();
     void this.flush();
     await this.evict(KEPT_ENDED).catch(noop);
   }
@@ -206,9 +201,25 @@ export class SyncEngine {
     for (const { record } of ended.slice(keep)) await record.evictCopy();
   }
 
-  private async beat({ record, courier, followers }: Entry): Promise<void> {
+  /** The first beat goes out as soon as the server has the match. */
+  private keepBeating(entry: Entry): () => void {
+    const beatOnce = (): void => {
+      if (!this.ready || !entry.record.copy.match) return;
+      stopWaiting();
+      void this.beat(entry);
+    };
+    const stopWaiting = this.subscribe(beatOnce);
+    const stopTimer = this.every(HEARTBEAT_MS, () => this.beat(entry));
+    beatOnce();
+    return () => {
+      stopWaiting();
+      stopTimer();
+    };
+  }
+
+  private async beat({ record, courier }: Entry): Promise<void> {
     const { match } = record.copy;
-    if (!match || !isRunning(match) || followers === 0 || !this.link.mayCall()) return;
+    if (!match || !isRunning(match) || !this.link.mayCall()) return;
     const body = { deviceId: this.options.deviceId };
     const reply = await this.options.transport('POST /matches/:id/presence', { params: { id: record.id }, body });
     this.setConnection(connectionAfter(reply));

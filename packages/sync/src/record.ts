@@ -51,7 +51,8 @@ export class MatchRecord {
       this.items = new Map(items.map((item) => [item.id, item]));
       this.lastOrder = items.reduce((last, { order }) => Math.max(last, order), this.lastOrder);
       const { match, log } = this.copy;
-      if (!match || (copy.match && copy.match.version >= match.version && copy.log.length >= log.length)) this.saved = this.copy = copy;
+      if (!match || (copy.match && copy.match.version >= match.version && copy.log.length >= log.length)) this.copy = copy;
+      this.saved = copy;
       this.logIsFresh = false;
       this.changed();
     });

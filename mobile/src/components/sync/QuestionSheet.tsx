@@ -1,6 +1,6 @@
 import type { Match } from '@padel/contract';
 import type { Answer, Question } from '@padel/sync';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Row, Rows, Sheet, Text } from '@/components/ui';
 import { useDates } from '@/lib/dates';
@@ -8,6 +8,8 @@ import { scoreLine, teamName } from './describe';
 
 type Props = { match: Match; question: Question; onAnswer: (answer: Answer) => void; onClose: () => void };
 
+/** The sheet rises under a thumb that is scoring, and that tap must not answer it. */
+const DEAF_MS = 500;
 const ICONS = { keep: 'cloud-outline', mine: 'swap-horizontal', after: 'add-circle-outline' } as const;
 
 /** Two devices counted differently. Each answer shows the score that it leads to, and closing decides nothing. */
@@ -17,13 +19,18 @@ export function QuestionSheet({ match, question, onAnswer, onClose }: Props): Re
   const { kind, from, taps, scores } = question;
   const teams = t('versus', { a: teamName(match, 'A'), b: teamName(match, 'B') });
   const [tap] = taps;
+  const [deaf, setDeaf] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setDeaf(false), DEAF_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   if (kind === 'offer' && tap) {
     const what = tap.team ? t('offer.point', { team: teamName(match, tap.team) }) : t('offer.undo');
     const footer = (
       <>
-        <Button grow variant="secondary" label={t('offer.leave')} onPress={() => onAnswer('keep')} />
-        <Button grow label={t('offer.add')} onPress={() => onAnswer('after')} />
+        <Button grow variant="secondary" label={t('offer.leave')} disabled={deaf} onPress={() => onAnswer('keep')} />
+        <Button grow label={t('offer.add')} disabled={deaf} onPress={() => onAnswer('after')} />
       </>
     );
     return (
@@ -55,6 +62,7 @@ export function QuestionSheet({ match, question, onAnswer, onClose }: Props): Re
                 {scoreLine(scores[answer])}
               </Text>
             }
+            disabled={deaf}
             onPress={() => onAnswer(answer)}
           />
         ))}

@@ -1,12 +1,11 @@
 import type { MatchView } from '@padel/sync';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Labelled, Notice, Row, Rows, Sheet } from '@/components/ui';
+import { Labelled, Notice, Row, Rows, Sheet, toast } from '@/components/ui';
 import { useDates } from '@/lib/dates';
 import { useSyncEngine } from '@/store/scoring-engine';
 import { teamName } from './describe';
 import { ParkedCard } from './ParkedCard';
-import { PromptSheet } from './PromptSheet';
 import { QuestionSheet } from './QuestionSheet';
 
 const DEVICE_ICONS = { phone: 'phone-portrait-outline', web: 'globe-outline', watch: 'watch-outline' } as const;
@@ -20,7 +19,13 @@ export function StatusSheet({ view, onClose }: { view: MatchView; onClose: () =>
   const { id, match, waiting, unsent, connection, questions, parked, presence, prompt } = view;
   const question = questions.find((candidate) => candidate.id === openId);
 
-  if (prompt) return <PromptSheet view={view} prompt={prompt} />;
+  // A phone shows one sheet at a time, so a failed write is told in this one.
+  useEffect(() => {
+    if (prompt?.kind !== 'unsaved') return;
+    toast(t('unsaved.message'));
+    engine.scorer(id).dismissPrompt();
+  }, [prompt, engine, id, t]);
+
   if (match && question) {
     const { answer } = engine.scorer(id);
     return <QuestionSheet match={match} question={question} onAnswer={(choice) => void answer(question.id, choice)} onClose={onClose} />;

@@ -1,0 +1,144 @@
+import { TEAMS, type Team } from '@padel/rules';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Gradient, Icon, Text, Touchable } from '@/components/ui';
+import { colors, radius, shadows, sizes, spacing } from '@/theme';
+import { pairingIn, playerName, teamInWords, teamName, type Scored } from './format';
+
+type Props = {
+  match: Scored;
+  onPoint: (team: Team) => void;
+  disabled?: boolean;
+  /** Makes the server's name a button of its own. */
+  onChangeServer?: () => void;
+  /** For a watch: tight, with a ball in place of the server's line. */
+  compact?: boolean;
+};
+
+const inkOf = { A: 'white', B: 'ink' } as const;
+
+function ServerLine({ match, team, onChangeServer }: Pick<Props, 'match' | 'onChangeServer'> & { team: Team }): ReactElement {
+  const { t } = useTranslation('scoring');
+  const name = playerName(match.players, match.score.servingSlot);
+  const line = (
+    <>
+      <Icon name="tennisball" size={14} color={team === 'A' ? 'lime' : 'green'} />
+      <Text variant="label" color={inkOf[team]} numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.serverName}>
+        {t('serves', { name })}
+      </Text>
+    </>
+  );
+  if (!onChangeServer) return <View style={[styles.server, styles.untouchable]}>{line}</View>;
+  return (
+    <Touchable label={t('scorer.changeServer', { name })} onPress={onChangeServer} style={[styles.server, styles[`server${team}`]]}>
+      {line}
+    </Touchable>
+  );
+}
+
+function Pad({ team, ...props }: Props & { team: Team }): ReactElement {
+  const { t } = useTranslation('scoring');
+  const { match, onPoint, disabled, compact } = props;
+  const { score } = match;
+  const [room, setRoom] = useState(0);
+  const serves = !score.decided && pairingIn(score)[team].includes(score.servingSlot);
+  const figure = { fontSize: room || 48, lineHeight: Math.round((room || 48) * 1.1), letterSpacing: room * -0.03 };
+  const points = score.points[team === 'A' ? 0 : 1];
+
+  return (
+    <View
+      style={styles.half}
+      onLayout={({ nativeEvent: { layout } }) => setRoom(Math.floor(Math.min(layout.width * 0.6, layout.height * 0.56)))}
+    >
+      <Touchable
+        label={t('pointFor', { team: teamInWords(match, team, t) })}
+        testID={`pad-${team}`}
+        disabled={disabled}
+        onPress={() => onPoint(team)}
+        style={[styles.pad, styles[team], compact && styles.compact]}
+      >
+        {team === 'A' && <Gradient style={StyleSheet.absoluteFill} />}
+        <Text
+          variant={compact ? 'label' : 'section'}
+          color={inkOf[team]}
+          center
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.3}
+          style={[styles.names, compact && styles.compactNames]}
+        >
+          {teamName(match, team)}
+        </Text>
+        {score.decided ? (
+          <Icon name={score.winner === team ? 'trophy' : 'remove'} size={figure.fontSize * 0.7} color={inkOf[team]} />
+        ) : (
+          <Text
+            variant="display"
+            tabular
+            color={inkOf[team]}
+            allowFontScaling={false}
+            selectable={false}
+            testID={`points-${team}`}
+            style={figure}
+          >
+            {points}
+          </Text>
+        )}
+        {serves && compact && (
+          <View style={styles.ball}>
+            <Icon name="tennisball" size={12} color={team === 'A' ? 'lime' : 'green'} />
+          </View>
+        )}
+      </Touchable>
+      {serves && !compact && <ServerLine {...props} team={team} />}
+    </View>
+  );
+}
+
+/** The two point buttons. They fill the room that they are given, and their figures grow with it. */
+export function Pads(props: Props): ReactElement {
+  return (
+    <View style={[styles.pads, props.compact && styles.compactPads]}>
+      {TEAMS.map((team) => (
+        <Pad key={team} {...props} team={team} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pads: { flex: 1, flexDirection: 'row', gap: spacing.md },
+  compactPads: { gap: spacing.xs },
+  half: { flex: 1, minWidth: 0 },
+  pad: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radius.xl,
+    userSelect: 'none',
+    ...shadows.raised,
+  },
+  compact: { borderRadius: radius.md },
+  A: { backgroundColor: colors.green },
+  B: { backgroundColor: colors.lime, borderWidth: 2, borderColor: colors.greenDark },
+  names: { position: 'absolute', top: spacing.lg + spacing.xs, left: spacing.sm, right: spacing.sm },
+  compactNames: { top: spacing.xs, left: 2, right: 2, fontSize: 11, lineHeight: 13 },
+  ball: { position: 'absolute', bottom: spacing.xs },
+  server: {
+    position: 'absolute',
+    bottom: spacing.sm,
+    alignSelf: 'center',
+    maxWidth: '90%',
+    minHeight: sizes.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md,
+    borderRadius: radius.pill,
+  },
+  serverA: { backgroundColor: colors.glass },
+  serverB: { backgroundColor: colors.courtLine },
+  untouchable: { pointerEvents: 'none' },
+  serverName: { flexShrink: 1 },
+});

@@ -1,0 +1,107 @@
+import { figureOf, leaderOf, otherTeam, TEAMS, type Team } from '@padel/rules';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Text } from '@/components/ui';
+import { colors, radius, shadows } from '@/theme';
+import { boardSizes } from './boardSizes';
+import { pairingIn, scoreLine, teamInWords, teamName, teamNames, type Scored } from './format';
+
+type Props = {
+  match: Scored;
+  /** Adds the running game's points and the server's ball, where no pads show them. */
+  points?: boolean;
+  /** For a near-black ground. */
+  dark?: boolean;
+  /** 1 on a phone; larger for a TV. */
+  scale?: number;
+};
+
+function TeamRow({ match, team, points, dark, scale = 1 }: Props & { team: Team }): ReactElement {
+  const { score } = match;
+  const size = boardSizes(scale);
+  const [ink, quiet] = dark ? (['white', 'onGreen'] as const) : (['ink', 'muted'] as const);
+  const running = !score.decided;
+  const countsGames = running && (score.phase === 'game' || score.phase === 'tiebreak');
+  const showsPoints = running && (points || !countsGames);
+  const serves = running && points && pairingIn(score)[team].includes(score.servingSlot);
+  const fixed = { allowFontScaling: false, tabular: true, center: true, variant: 'heading' } as const;
+
+  return (
+    <View style={[styles.row, size.row, team === 'B' && [styles.second, dark && styles.secondDark]]}>
+      <View style={[styles.mark, size.mark, styles[team]]} />
+      <View style={[styles.names, size.names]}>
+        <Text variant="strong" color={ink} numberOfLines={2} maxFontSizeMultiplier={1.3} style={[styles.name, size.name]}>
+          {scale > 2 ? teamNames(match, team).join('\n') : teamName(match, team)}
+        </Text>
+        {serves && <Icon name="tennisball" size={13 * scale} color={dark ? 'lime' : 'green'} />}
+        {score.winner === team && <Icon name="trophy" size={14 * scale} color={dark ? 'gold' : 'goldText'} />}
+      </View>
+      {score.sets.map((set, index) => {
+        const tiebreak = score.tiebreaks[index];
+        const color = leaderOf(set) === otherTeam(team) ? quiet : ink;
+        return (
+          <View key={index} style={[styles.set, size.set]}>
+            <Text {...fixed} color={color} style={size.figure}>
+              {figureOf(set, team)}
+            </Text>
+            {tiebreak && (
+              <Text {...fixed} color={color} style={size.tiebreak}>
+                {figureOf(tiebreak, team)}
+              </Text>
+            )}
+          </View>
+        );
+      })}
+      {countsGames && (
+        <View style={[size.box, dark ? styles.gamesDark : styles.games]}>
+          <Text {...fixed} color={ink} style={size.figure} testID={`games-${team}`}>
+            {figureOf(score.games, team)}
+          </Text>
+        </View>
+      )}
+      {showsPoints && (
+        <View style={[size.box, dark ? styles.pointsDark : styles.points]}>
+          <Text {...fixed} color={dark ? 'ink' : 'white'} style={size.figure} testID={`board-points-${team}`}>
+            {score.points[team === 'A' ? 0 : 1]}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+/** A row for each pair: finished sets, then the running one. In Americano, the running round. */
+export function Scoreboard(props: Props): ReactElement {
+  const { t } = useTranslation('scoring');
+  const { match, dark, scale = 1 } = props;
+  const label = `${t('board.label')}: ${TEAMS.map((team) => teamInWords(match, team, t)).join(' – ')}, ${scoreLine(match.score)}`;
+  return (
+    <View accessible role="img" aria-label={label} testID="scoreboard" style={[board.card, boardSizes(scale).card, dark && board.dark]}>
+      {TEAMS.map((team) => (
+        <TeamRow key={team} {...props} team={team} />
+      ))}
+    </View>
+  );
+}
+
+export const board = StyleSheet.create({
+  card: { borderWidth: 1, borderColor: colors.line, backgroundColor: colors.card, ...shadows.card },
+  dark: { borderColor: colors.nightRaised, backgroundColor: colors.nightRaised },
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  second: { borderTopWidth: 1, borderColor: colors.line },
+  secondDark: { borderColor: colors.glass },
+  mark: { borderRadius: radius.pill, borderWidth: 1, borderColor: colors.courtLineOnTint },
+  A: { backgroundColor: colors.greenBright },
+  B: { backgroundColor: colors.lime },
+  names: { flex: 1, flexDirection: 'row', alignItems: 'center' },
+  name: { flexShrink: 1 },
+  set: { flexDirection: 'row', justifyContent: 'center' },
+  games: { backgroundColor: colors.greenTint },
+  gamesDark: { backgroundColor: colors.glass },
+  points: { backgroundColor: colors.green },
+  pointsDark: { backgroundColor: colors.lime },
+});

@@ -1,0 +1,50 @@
+import type { VenueDetail } from '@padel/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking, StyleSheet } from 'react-native';
+import { CourtDrawing, FigureTile, Inline, Row, Rows, toastError } from '@/components/ui';
+import { directionsUrl } from '@/lib/maps';
+import { useNow } from './useNow';
+
+const UNKNOWN = '–';
+
+const open = (url: string): void => void Linking.openURL(url).catch(toastError);
+
+export function VenueFacts({ venue }: { venue: VenueDetail }): ReactElement {
+  const { t } = useTranslation('venues');
+  const now = useNow();
+  const { address, courtCount, indoor, bookingUrl, slots } = venue;
+  const free = slots.filter(({ status, end }) => status === 'free' && Date.parse(end) > now).length;
+  return (
+    <>
+      <CourtDrawing style={styles.court} />
+      <Inline style={styles.tiles}>
+        <FigureTile figure={courtCount ?? UNKNOWN} caption={t('detail.courts')} tone={courtCount === null ? 'neutral' : 'green'} />
+        <FigureTile
+          figure={indoor === null ? UNKNOWN : t(indoor ? 'detail.yes' : 'detail.no')}
+          caption={t('indoor')}
+          tone={indoor === null ? 'neutral' : 'green'}
+        />
+        <FigureTile
+          figure={slots.length > 0 ? free : UNKNOWN}
+          caption={t('detail.freeSlots')}
+          tone={slots.length > 0 ? 'green' : 'neutral'}
+        />
+      </Inline>
+      <Rows>
+        <Row role="link" icon="map-outline" label={address ?? t('detail.map')} onPress={() => open(directionsUrl(venue))} />
+        {!!bookingUrl && (
+          <Row
+            role="link"
+            icon="open-outline"
+            label={t('detail.book')}
+            detail={new URL(bookingUrl).hostname}
+            onPress={() => open(bookingUrl)}
+          />
+        )}
+      </Rows>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ court: { aspectRatio: 2.6 }, tiles: { alignItems: 'stretch' } });

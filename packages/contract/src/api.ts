@@ -8,7 +8,7 @@ import { matchErrors, matchRoutes } from './matches';
 import { matchmakingErrors, matchmakingRoutes } from './matchmaking';
 import { messageErrors, messageRoutes } from './messages';
 import { notificationErrors, notificationRoutes } from './notifications';
-import { operatorErrors, operatorRoutes } from './operator';
+import { operatorRoutes } from './operator';
 import { profileErrors, profileRoutes } from './profiles';
 import { racketErrors, racketRoutes } from './rackets';
 import { seatErrors, seatRoutes } from './seats';
@@ -65,7 +65,6 @@ export const errorStatus = {
   ...deletionErrors,
   ...videoErrors,
   ...workoutErrors,
-  ...operatorErrors,
 };
 
 export type ErrorCode = keyof typeof errorStatus;

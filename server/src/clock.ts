@@ -1,0 +1,12 @@
+export type Clock = { now(): Date };
+
+export const systemClock: Clock = { now: () => new Date() };
+
+export const MINUTE = 60_000;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+/** The time that many milliseconds later, or earlier when negative. */
+export function shifted(time: Date, milliseconds: number): Date {
+  return new Date(time.getTime() + milliseconds);
+}

@@ -1,0 +1,5 @@
+import type { Core } from '../../core';
+
+export function friendsFeature(core: Core): void {
+  void core;
+}

@@ -1,0 +1,5 @@
+import type { Core } from '../../core';
+
+export function profilesFeature(core: Core): void {
+  void core;
+}

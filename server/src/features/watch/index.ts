@@ -1,0 +1,5 @@
+import type { Core } from '../../core';
+
+export function watchFeature(core: Core): void {
+  void core;
+}

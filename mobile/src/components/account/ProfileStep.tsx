@@ -48,7 +48,7 @@ export function ProfileStep({ onLeave }: { onLeave: () => void }): ReactElement 
         rules={accountRule('username', t('profile.usernameInvalid'))}
         label={t('profile.username')}
         hint={t('profile.usernameHint')}
-        autoComplete="username-new"
+        autoComplete="username"
         autoCapitalize="none"
         autoCorrect={false}
         autoFocus

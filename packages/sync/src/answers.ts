@@ -1,9 +1,7 @@
 import { isDecided, playPoint, startMatch, standingPoints, type MatchRules, type Team } from '@padel/rules';
 import type { Dispute } from './branches';
+import type { Move } from './items';
 import type { Answer, Point } from './types';
-
-/** A logged event or a tap. */
-export type Move = { id: string; deviceId: string; team: Team | null; undo: boolean; createdAt: string; typed?: boolean };
 
 export function pointsOf(moves: readonly Move[]): Point[] {
   return standingPoints(moves).flatMap(({ id, team, createdAt, typed = false }) => (team ? [{ id, team, createdAt, typed }] : []));

@@ -1,6 +1,6 @@
 import type { MatchEvent } from '@padel/contract';
 import type { Tap } from './items';
-import { reconcile } from './reconcile';
+import { isSameRally, reconcile } from './reconcile';
 import type { Question } from './types';
 
 /** Taps that followed event `baseSeq`, where the log went another way. */
@@ -20,19 +20,20 @@ export type Branches = {
 
 /**
  * Each tap names the event before it, so the stored taps form branches off the log. What becomes of a branch is never
- * stored: it follows from the log, and so is the same after any relaunch.
+ * stored: it follows from the log, and so is the same after any relaunch. `checked` are taps that are older than a fetch.
  */
-export function sortTaps(log: readonly MatchEvent[], taps: readonly Tap[], logIsFresh: boolean): Branches {
+export function sortTaps(log: readonly MatchEvent[], taps: readonly Tap[], checked: ReadonlySet<string>): Branches {
   const arrived = new Set(taps.filter((tap) => log[tap.seq - 1]?.id === tap.id).map((tap) => tap.id));
   const open = new Map(taps.filter((tap) => !arrived.has(tap.id)).map((tap) => [tap.id, tap]));
-  const children = new Map<string | null, Tap[]>();
-  for (const tap of open.values()) children.set(tap.prevId, [...(children.get(tap.prevId) ?? []), tap]);
+  const children = new Map<string | undefined, Tap[]>();
+  for (const tap of open.values()) children.set(tap.prev?.id, [...(children.get(tap.prev?.id) ?? []), tap]);
 
   const sorted: Branches = { live: [], held: [], disputes: [], arrived, merged: new Set(), needsLog: false };
-  const roots = [...open.values()].filter((tap) => tap.prevId === null || !open.has(tap.prevId));
-  const dispute = (baseSeq: number, [first, ...others]: Tap[]): void => {
-    if (!first) return;
-    sorted.disputes.push({ id: first.id, kind: others.length ? 'ask' : 'offer', from: 'here', baseSeq, taps: [first, ...others] });
+  const roots = [...open.values()].filter((tap) => !tap.prev || !open.has(tap.prev.id));
+  // Named after its last tap, so an answer never covers a tap that joined it after the player looked.
+  const dispute = (baseSeq: number, disputed: Tap[]): void => {
+    const last = disputed.at(-1);
+    if (last) sorted.disputes.push({ id: last.id, kind: disputed.length > 1 ? 'ask' : 'offer', from: 'here', baseSeq, taps: disputed });
   };
 
   for (const root of roots) {
@@ -40,9 +41,10 @@ export function sortTaps(log: readonly MatchEvent[], taps: readonly Tap[], logIs
     const branch = [root];
     for (const tap of branch) branch.push(...(children.get(tap.id)?.slice(0, 1) ?? []));
 
-    const onLog = root.prevId === null || root.prevId === log[baseSeq - 1]?.id || sorted.merged.has(root.prevId);
+    const base = log[baseSeq - 1];
+    const onLog = !root.prev || (base && (base.id === root.prev.id || isSameRally(base, root.prev)));
     if (!onLog) {
-      if (baseSeq > log.length && !logIsFresh) sorted.needsLog = true;
+      if (baseSeq > log.length && !checked.has(root.id)) sorted.needsLog = true;
       else dispute(Math.min(baseSeq, log.length), branch);
       continue;
     }

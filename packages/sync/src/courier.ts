@@ -123,7 +123,7 @@ export class Courier {
       this.fetch = 'first';
     } else if (GONE.has(code)) {
       record.refuse('match', code);
-      if (!holdsWork(record.outbox) && (code === 'match_deleted' || !record.outbox.create)) await record.erase();
+      await record.erase((outbox) => holdsWork(outbox) || (code === 'not_found' && outbox.create !== undefined));
     } else {
       record.refuse(what, code);
     }

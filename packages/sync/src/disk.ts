@@ -63,10 +63,6 @@ export class Disk {
     await this.remove((await this.keys(matchId)).filter((key) => !key.startsWith(this.key(matchId, 'item.'))));
   }
 
-  async removeMatch(matchId: string): Promise<void> {
-    await this.remove(await this.keys(matchId));
-  }
-
   private key(matchId: string, name: string): string {
     return `${this.prefix}${matchId}:${name}`;
   }

@@ -2,6 +2,7 @@ import type { Presence } from '@padel/contract';
 import { connectionAfter, Courier, type Link } from './courier';
 import { Disk } from './disk';
 import { isRunning } from './items';
+import { isUnsent } from './outbox';
 import { MatchRecord } from './record';
 import { Scorer } from './scorer';
 import type { EngineOptions, MatchSetup, MatchView } from './types';
@@ -159,7 +160,7 @@ export class SyncEngine {
   /** For signing out: stops, and removes every match, or only those that the server holds in full. */
   async close({ keepUnsent }: { keepUnsent: boolean }): Promise<void> {
     this.stop();
-    for (const { record } of this.entries.values()) if (!keepUnsent || !record.shown.unsent) await record.erase();
+    for (const { record } of this.entries.values()) await record.erase((outbox) => keepUnsent && isUnsent(outbox));
   }
 
   private async load(): Promise<void> {

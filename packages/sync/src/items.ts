@@ -1,16 +1,11 @@
 import type { Match, MatchEvent, NewMatch, SetAsideTaps } from '@padel/contract';
 import type { ServePick, Team } from '@padel/rules';
 
-/** A point or an undo, with its place in the log as this device saw it. */
-export type Tap = {
-  id: string;
-  seq: number;
-  prevId: string | null;
-  deviceId: string;
-  team: Team | null;
-  undo: boolean;
-  createdAt: string;
-};
+/** A point or an undo, logged or not. */
+export type Move = { id: string; deviceId: string; team: Team | null; undo: boolean; createdAt: string; typed?: boolean };
+
+/** A move with its place in the log as this device saw it. `prev` is whole, since the log may hold that rally under another id. */
+export type Tap = Move & { seq: number; prev: Omit<Move, 'deviceId'> | null };
 
 export type Content =
   | { kind: 'create'; body: NewMatch; draft: Match }
@@ -39,16 +34,12 @@ export function tapsOf(item: Item): Tap[] {
 }
 
 /** Gives each move its place after the last of `events`. */
-export function chain(events: readonly { id: string }[], moves: readonly Omit<Tap, 'seq' | 'prevId'>[]): Tap[] {
-  return moves.map(({ id, deviceId, team, undo, createdAt }, index) => ({
-    id,
-    seq: events.length + index + 1,
-    prevId: (moves[index - 1] ?? events.at(-1))?.id ?? null,
-    deviceId,
-    team,
-    undo,
-    createdAt,
-  }));
+export function chain(events: readonly Move[], moves: readonly Move[]): Tap[] {
+  const rallyOf = ({ id, team, undo, createdAt }: Move): Omit<Move, 'deviceId'> => ({ id, team, undo, createdAt });
+  return moves.map((move, index) => {
+    const prev = moves[index - 1] ?? events.at(-1);
+    return { ...rallyOf(move), deviceId: move.deviceId, seq: events.length + index + 1, prev: prev ? rallyOf(prev) : null };
+  });
 }
 
 /** A player ended it, so it takes no more points. One that the server closed as idle still does. */

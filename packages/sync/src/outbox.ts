@@ -13,12 +13,12 @@ export type Outbox = Branches & {
   spent: Item[];
 };
 
-export function readOutbox(copy: Copy, stored: Iterable<Item>, delivered: ReadonlySet<string>, logIsFresh: boolean): Outbox {
+export function readOutbox(copy: Copy, stored: Iterable<Item>, delivered: ReadonlySet<string>, checked: ReadonlySet<string>): Outbox {
   const items = [...stored].sort((a, b) => a.order - b.order || (a.id < b.id ? -1 : 1));
   const replaced = new Set(items.flatMap((item) => item.replaces));
   const taps = items.flatMap(tapsOf);
   const unreplaced = taps.filter((tap) => !replaced.has(tap.id));
-  const branches = sortTaps(copy.log, unreplaced, logIsFresh);
+  const branches = sortTaps(copy.log, unreplaced, checked);
 
   const isDone = (item: Item): boolean => {
     if (item.kind === 'create') return copy.match !== null;
@@ -45,18 +45,15 @@ export function readOutbox(copy: Copy, stored: Iterable<Item>, delivered: Readon
     end: open('end').at(-1),
     note: open('note').at(-1),
     answered: copy.setAside.map(({ id }) => id).filter((id) => replaced.has(id)),
-    spent: unneeded(items.filter(isDone), items, copy, branches.merged),
+    spent: unneeded(items.filter(isDone), items, copy),
   };
 }
 
-/** An answer outlives what it replaces, and a merged tap outlives the taps that follow it. So removal is safe in any order. */
-function unneeded(done: Item[], items: Item[], copy: Copy, merged: ReadonlySet<string>): Item[] {
+/** An answer outlives what it replaces, or a kill between two removals would bring the question back. */
+function unneeded(done: Item[], items: Item[], copy: Copy): Item[] {
   if (done.length === 0) return done;
   const present = new Set([...items, ...items.flatMap(tapsOf), ...copy.setAside].map(({ id }) => id));
-  const followed = new Set(items.map((item) => tapsOf(item)[0]?.prevId));
-  return done.filter(
-    (item) => !item.replaces.some((id) => present.has(id)) && !tapsOf(item).some(({ id }) => merged.has(id) && followed.has(id)),
-  );
+  return done.filter((item) => !item.replaces.some((id) => present.has(id)));
 }
 
 export function waitingTaps({ live, held }: Outbox): number {

@@ -1,5 +1,5 @@
 import type { Disk } from './disk';
-import { NO_COPY, type Content, type Copy, type Item } from './items';
+import { NO_COPY, type Content, type Copy, type Item, type Tap } from './items';
 import { readOutbox, type Outbox } from './outbox';
 import { show, type Shown } from './shown';
 import type { Parked } from './types';
@@ -11,7 +11,7 @@ export class MatchRecord {
   private items = new Map<string, Item>();
   private readonly delivered = new Set<string>();
   private saved = NO_COPY;
-  private logIsFresh = false;
+  private readonly checked = new Set<string>();
   private lastOrder = 0;
   private line: Promise<unknown> = Promise.resolve();
   private memo: { outbox?: Outbox; shown?: Shown } = {};
@@ -23,11 +23,15 @@ export class MatchRecord {
   ) {}
 
   get outbox(): Outbox {
-    return (this.memo.outbox ??= readOutbox(this.copy, this.items.values(), this.delivered, this.logIsFresh));
+    return (this.memo.outbox ??= readOutbox(this.copy, this.items.values(), this.delivered, this.checked));
   }
 
   get shown(): Shown {
     return (this.memo.shown ??= show(this.copy, this.outbox, this.refusals));
+  }
+
+  get isKnown(): boolean {
+    return this.copy.match !== null || this.outbox.create !== undefined;
   }
 
   inTurn<Result>(job: () => Promise<Result>): Promise<Result> {
@@ -48,21 +52,23 @@ export class MatchRecord {
   load(): Promise<void> {
     return this.inTurn(async () => {
       const { copy, items } = await this.disk.read(this.id);
+      const wasKnown = this.isKnown;
       this.items = new Map(items.map((item) => [item.id, item]));
       this.lastOrder = items.reduce((last, { order }) => Math.max(last, order), this.lastOrder);
       const { match, log } = this.copy;
       if (!match || (copy.match && copy.match.version >= match.version && copy.log.length >= log.length)) this.copy = copy;
       this.saved = copy;
-      this.logIsFresh = false;
+      this.memo = {};
+      if (!wasKnown && this.isKnown) this.refusals.delete('match');
       this.changed();
     });
   }
 
-  /** Takes in a reply: the server's newer copy, and the item that it accepted. */
-  confirm(changes: Partial<Copy>, { item, wholeLog = false }: { item?: Item; wholeLog?: boolean } = {}): void {
+  /** Takes in a reply: the server's newer copy, the item that it accepted, and the held taps that it is newer than. */
+  confirm(changes: Partial<Copy>, { item, checked = [] }: { item?: Item; checked?: Tap[] } = {}): void {
     this.copy = { ...this.copy, ...changes };
     if (item) this.delivered.add(item.id);
-    if (wholeLog) this.logIsFresh = true;
+    for (const { id } of checked) this.checked.add(id);
     this.changed();
     this.tidy();
   }
@@ -97,9 +103,12 @@ export class MatchRecord {
     await this.disk.removeCopy(this.id);
   }
 
-  erase(): Promise<void> {
+  /** `unless` is asked at the last moment. Items that another tab has only just written are left alone. */
+  erase(unless: (outbox: Outbox) => boolean = () => false): Promise<void> {
     return this.inTurn(async () => {
-      await this.disk.removeMatch(this.id);
+      if (unless(this.outbox)) return;
+      await this.disk.removeItems(this.id, [...this.items.values()]);
+      if (this.copy.match) await this.disk.removeCopy(this.id);
       this.items.clear();
       this.saved = this.copy = NO_COPY;
       this.changed();

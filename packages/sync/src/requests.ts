@@ -93,9 +93,9 @@ function sendTaps({ record, options, refresh }: Context, taps: Tap[]): Promise<F
   const { log } = record.copy;
   const standing = standingPoints(log).map(({ id }) => id);
   // Linked afresh, since a tap that one of these followed may have been merged with another device's.
-  const body = chain(log, taps).map((tap) => {
+  const body = chain(log, taps).map(({ prev, ...tap }) => {
     if (!tap.undo) standing.push(tap.id);
-    return { ...tap, undoes: tap.undo ? (standing.pop() ?? null) : null } satisfies NewEvent;
+    return { ...tap, prevId: prev?.id ?? null, undoes: tap.undo ? (standing.pop() ?? null) : null } satisfies NewEvent;
   });
 
   return onReply(options.transport('POST /matches/:id/events', { params: { id: record.id }, body }), ({ version, seq, score }) => {
@@ -124,9 +124,11 @@ async function settleSetAside({ record, options }: Context, setAsideId: string):
 export async function fetchLog(context: Context, fromStart = false): Promise<Failure | undefined> {
   const { record, options } = context;
   const before = record.copy;
+  const checked = record.outbox.held;
   const after = fromStart ? 0 : Math.max(0, before.log.length - 1);
   const reply = await options.transport('GET /matches/:id/log', { params: { id: record.id }, query: { after } });
-  if (!reply.ok) return reply;
+  // Another tab may have got the match since this was asked.
+  if (!reply.ok) return reply.code === 'not_found' && !before.match && record.isKnown ? undefined : reply;
   const { match, events } = reply.data;
   const setAside = options.handOver ? [] : reply.data.setAside;
   const log = [...before.log.slice(0, after), ...events];
@@ -139,13 +141,13 @@ export async function fetchLog(context: Context, fromStart = false): Promise<Fai
     await record.inTurn(async () => {
       await record.add(options.newId(), { kind: 'taps', taps: chain(log.slice(0, shared), before.log.slice(shared)) });
       await record.evictCopy();
-      record.confirm({ match, log, setAside }, { wholeLog: true });
+      record.confirm({ match, log, setAside }, { checked });
     });
     return undefined;
   }
 
   const overtaken = record.copy.match !== before.match && (record.copy.match?.version ?? 0) > match.version;
   const isBehind = overtaken || record.copy.log.length > log.length;
-  record.confirm(isBehind ? {} : { match, log, setAside }, { wholeLog: !isBehind });
+  record.confirm(isBehind ? {} : { match, log, setAside }, { checked });
   return undefined;
 }

@@ -1,8 +1,8 @@
 import type { Slot, Team } from '@padel/rules';
-import { movesBetween, pointsByAnswer, teamsOf, type Move } from './answers';
+import { movesBetween, pointsByAnswer, teamsOf } from './answers';
 import type { Courier } from './courier';
 import { draftMatch } from './draft';
-import { chain, isClosed, type Content } from './items';
+import { chain, isClosed, type Content, type Move } from './items';
 import { isSameRally } from './reconcile';
 import type { MatchRecord } from './record';
 import type { Answer, EngineOptions, MatchSetup, Outcome, Parked, Prompt } from './types';

@@ -1,8 +1,8 @@
 import type { Match } from '@padel/contract';
 import { pickServer, picksAfterUndo, scoreMatch, type ServePick } from '@padel/rules';
-import { pointsByAnswer, pointsOf, teamsOf, type Move } from './answers';
+import { pointsByAnswer, pointsOf, teamsOf } from './answers';
 import type { Dispute } from './branches';
-import { isClosed, isRunning, type Copy, type ItemOf, type Tap } from './items';
+import { isClosed, isRunning, type Copy, type ItemOf, type Move, type Tap } from './items';
 import { holdsWork, isUnsent, waitingTaps, type Outbox } from './outbox';
 import type { MatchView, Parked, Question } from './types';
 
@@ -24,10 +24,10 @@ export function show(copy: Copy, outbox: Outbox, refusals: Refusals): Shown {
   const taps = closed ? [] : outbox.live;
   const events = [...copy.log, ...taps];
 
-  const park = (what: Parked['what'], code: string, lost: readonly Move[] = [], baseSeq = copy.log.length): Parked => ({
+  const park = (what: Parked['what'], code: string, lost: Move[] = [], baseSeq = copy.log.length): Parked => ({
     what,
     code,
-    taps: lost.length,
+    taps: lost,
     score: base && lost.length > 0 ? scoreMatch(base, teamsOf(pointsOf([...copy.log.slice(0, baseSeq), ...lost]))) : null,
     note: what === 'note' || what === 'match' ? (outbox.note?.note ?? null) : null,
   });

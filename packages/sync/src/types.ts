@@ -77,7 +77,7 @@ export type Parked = {
   what: 'match' | 'taps' | 'server' | 'end' | 'note';
   /** An error code of the API, or `played_on` for an ending that the score has moved past. */
   code: string;
-  taps: number;
+  taps: SetAsideTaps['events'];
   /** The score with the parked taps, and the parked note, so that neither is discarded unseen. */
   score: Score | null;
   note: string | null;

@@ -23,7 +23,7 @@ export function ParkedCard({ matchId, parked }: { matchId: string; parked: Parke
   return (
     <Card>
       <Column gap="xs">
-        <Text variant="strong">{what === 'taps' ? t('parked.taps', { count: taps }) : t(`parked.${what}`)}</Text>
+        <Text variant="strong">{what === 'taps' ? t('parked.taps', { count: taps.length }) : t(`parked.${what}`)}</Text>
         <Text variant="caption">{reason ? t(`reason.${reason}`) : errorText({ code, message: t('reason.other') })}</Text>
         {score && <Text tabular>{t('parked.score', { score: scoreLine(score) })}</Text>}
         {!!note && <Text selectable>{note}</Text>}

@@ -24,12 +24,14 @@ export async function freePort() {
 
 export type TestServer = Awaited<ReturnType<typeof startServer>>;
 
-/** The real server in a process of its own, serving the built web app. */
-export async function startServer({ command = 'serve', env = {} }: { command?: string; env?: Record<string, string> } = {}) {
+type Options = { command?: string; env?: Record<string, string>; dataDir?: string };
+
+/** The built server in a process of its own. A `dataDir` that the caller gives is left in place. */
+export async function startServer({ command = 'serve', env = {}, dataDir: givenDir }: Options = {}) {
   const port = await freePort();
-  const dataDir = await mkdtemp(join(tmpdir(), 'padel-e2e-'));
+  const dataDir = givenDir ?? (await mkdtemp(join(tmpdir(), 'padel-e2e-')));
   const launch = (args: string[]) =>
-    spawn(process.execPath, ['--import', 'tsx', 'server/src/main.ts', ...args], {
+    spawn(process.execPath, ['dist/server/main.js', ...args], {
       cwd: ROOT,
       env: { ...INHERITED, PORT: `${port}`, DATA_DIR: dataDir, ...env },
     });
@@ -68,6 +70,7 @@ export async function startServer({ command = 'serve', env = {} }: { command?: s
     dataDir,
     start,
     stop,
+    pid: () => child?.pid,
     output: () => output,
     restart: () => stop().then(start),
 
@@ -91,7 +94,7 @@ export async function startServer({ command = 'serve', env = {} }: { command?: s
 
     async close() {
       await stop();
-      await rm(dataDir, { recursive: true, force: true });
+      if (!givenDir) await rm(dataDir, { recursive: true, force: true });
     },
   };
 }

@@ -1,14 +1,18 @@
 import type { ReactElement } from 'react';
+import { PlayingNow } from '@/components/friends/PlayingNow';
 import { HomeHeader } from '@/components/home/HomeHeader';
 import { HomeTiles } from '@/components/home/HomeTiles';
 import { SyncNotice } from '@/components/sync/SyncNotice';
 import { Screen } from '@/components/ui';
+import { useFriendRequestCount } from '@/store/friends';
 
 export default function Home(): ReactElement {
+  const friendRequests = useFriendRequestCount();
   return (
     <Screen header={<HomeHeader />}>
       <SyncNotice />
-      <HomeTiles />
+      <HomeTiles friendRequests={friendRequests} />
+      <PlayingNow />
     </Screen>
   );
 }

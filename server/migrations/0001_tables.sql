@@ -63,6 +63,12 @@ CREATE TABLE "blocks" (
 	CONSTRAINT "blocks_blocker_id_blocked_id_pk" PRIMARY KEY("blocker_id","blocked_id")
 );
 --> statement-breakpoint
+CREATE TABLE "friend_codes" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"code" text NOT NULL,
+	CONSTRAINT "friend_codes_code_unique" UNIQUE("code")
+);
+--> statement-breakpoint
 CREATE TABLE "friendships" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"requester_id" uuid NOT NULL,
@@ -202,10 +208,28 @@ CREATE TABLE "notifications" (
 	CONSTRAINT "notifications_once" UNIQUE("user_id","key")
 );
 --> statement-breakpoint
+CREATE TABLE "avatars" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"key" text NOT NULL,
+	"image" "bytea" NOT NULL,
+	CONSTRAINT "avatars_key_unique" UNIQUE("key")
+);
+--> statement-breakpoint
 CREATE TABLE "rackets" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"brand" text NOT NULL,
 	"model" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "seat_links" (
+	"match_id" uuid NOT NULL,
+	"slot" smallint NOT NULL,
+	"guest_name" text NOT NULL,
+	"code" text NOT NULL,
+	"created_by" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "seat_links_match_id_slot_pk" PRIMARY KEY("match_id","slot"),
+	CONSTRAINT "seat_links_code_unique" UNIQUE("code")
 );
 --> statement-breakpoint
 CREATE TABLE "venues" (
@@ -225,6 +249,7 @@ ALTER TABLE "passkey_challenges" ADD CONSTRAINT "passkey_challenges_user_id_user
 ALTER TABLE "passkeys" ADD CONSTRAINT "passkeys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "friend_codes" ADD CONSTRAINT "friend_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "friendships" ADD CONSTRAINT "friendships_requester_id_users_id_fk" FOREIGN KEY ("requester_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "friendships" ADD CONSTRAINT "friendships_addressee_id_users_id_fk" FOREIGN KEY ("addressee_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "level_history" ADD CONSTRAINT "level_history_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE restrict ON UPDATE no action;--> statement-breakpoint
@@ -244,10 +269,15 @@ ALTER TABLE "point_events" ADD CONSTRAINT "point_events_user_id_users_id_fk" FOR
 ALTER TABLE "set_aside_taps" ADD CONSTRAINT "set_aside_taps_match_id_matches_id_fk" FOREIGN KEY ("match_id") REFERENCES "public"."matches"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "set_aside_taps" ADD CONSTRAINT "set_aside_taps_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "avatars" ADD CONSTRAINT "avatars_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "seat_links" ADD CONSTRAINT "seat_links_match_id_matches_id_fk" FOREIGN KEY ("match_id") REFERENCES "public"."matches"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "seat_links" ADD CONSTRAINT "seat_links_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "devices_by_user" ON "devices" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "passkeys_by_user" ON "passkeys" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_by_email" ON "sign_in_codes" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_by_ip" ON "sign_in_codes" USING btree ("ip_hash","created_at");--> statement-breakpoint
+CREATE INDEX "users_by_name" ON "users" USING gin (array_to_tsvector(array_remove(string_to_array(translate(case when octet_length((username || ' ' || display_name)) = length((username || ' ' || display_name)) then lower((username || ' ' || display_name) collate "C")
+    else replace(translate(regexp_replace(lower(normalize((username || ' ' || display_name), nfkd)), '[\u0300-\u036f’]', '', 'g'), 'øłđıς', 'oldiσ'), 'ß', 'ss') collate "C" end, '_-.,@"\()''', '         '), ' '), ''))) WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "blocks_by_blocked" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "friendships_one_per_pair" ON "friendships" USING btree (least(requester_id, addressee_id),greatest(requester_id, addressee_id));--> statement-breakpoint
 CREATE INDEX "friendships_sent" ON "friendships" USING btree ("requester_id","state");--> statement-breakpoint

@@ -2,24 +2,29 @@ import type { DeviceKind, NotificationType } from '@padel/contract';
 import type { DeuceRule, Format } from '@padel/rules';
 import { bigint, index, integer, jsonb, pgTable, smallint, text, uuid } from 'drizzle-orm/pg-core';
 import { bytes, instant, randomId } from './columns';
+import { nameWords } from './name-words';
 
 /** A deleted account keeps its row, emptied, so that nobody else's level moves. */
-export const users = pgTable('users', {
-  id: randomId(),
-  email: text().unique(),
-  username: text().unique(),
-  displayName: text().notNull(),
-  country: text(),
-  /** In hundredths. */
-  level: smallint().notNull().default(200),
-  levelMatches: integer().notNull().default(0),
-  avatarUrl: text(),
-  defaultFormat: text().$type<Format>().notNull().default('standard'),
-  defaultDeuceRule: text().$type<DeuceRule>().notNull().default('golden'),
-  mutedNotifications: jsonb().$type<NotificationType[]>().notNull().default([]),
-  createdAt: instant().notNull(),
-  deletedAt: instant(),
-});
+export const users = pgTable(
+  'users',
+  {
+    id: randomId(),
+    email: text().unique(),
+    username: text().unique(),
+    displayName: text().notNull(),
+    country: text(),
+    /** In hundredths. */
+    level: smallint().notNull().default(200),
+    levelMatches: integer().notNull().default(0),
+    avatarUrl: text(),
+    defaultFormat: text().$type<Format>().notNull().default('standard'),
+    defaultDeuceRule: text().$type<DeuceRule>().notNull().default('golden'),
+    mutedNotifications: jsonb().$type<NotificationType[]>().notNull().default([]),
+    createdAt: instant().notNull(),
+    deletedAt: instant(),
+  },
+  () => [index('users_by_name').using('gin', nameWords).with({ fastupdate: 'off' })],
+);
 
 /** Account deletion reads its rules from these two: it removes the rows of the first kind and keeps the second. */
 export const personalTo = () => uuid().references(() => users.id, { onDelete: 'cascade' });

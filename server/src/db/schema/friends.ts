@@ -25,3 +25,5 @@ export const blocks = pgTable(
   { blockerId: personalTo().notNull(), blockedId: personalTo().notNull(), createdAt: instant().notNull() },
   (table) => [primaryKey({ columns: [table.blockerId, table.blockedId] }), index('blocks_by_blocked').on(table.blockedId)],
 );
+
+export const friendCodes = pgTable('friend_codes', { userId: personalTo().primaryKey(), code: text().notNull().unique() });

@@ -6,7 +6,7 @@ import { useSyncEngine } from './scoring-engine';
 export type { MatchSetup, MatchView, Outcome, Point } from '@padel/sync';
 
 export type ScorerView = MatchView &
-  Pick<Scorer, 'tap' | 'undo' | 'pickServer' | 'end' | 'saveNote'> & {
+  Pick<Scorer, 'tap' | 'undo' | 'pickServer' | 'end' | 'saveMvp' | 'saveNote'> & {
     /** The match is there, or known to be missing. */
     ready: boolean;
   };
@@ -42,8 +42,8 @@ function useFollowed(matchId: string, scoring: boolean): ScorerView {
   const engine = useSyncEngine();
   const view = useSyncView(matchId);
   useEffect(() => engine.follow(matchId, { scoring }), [engine, matchId, scoring]);
-  const { tap, undo, pickServer, end, saveNote } = engine.scorer(matchId);
-  return { ...view, ready: view.match !== null || view.missing !== null, tap, undo, pickServer, end, saveNote };
+  const { tap, undo, pickServer, end, saveMvp, saveNote } = engine.scorer(matchId);
+  return { ...view, ready: view.match !== null || view.missing !== null, tap, undo, pickServer, end, saveMvp, saveNote };
 }
 
 /** Scores a match, and tells its other devices that this one is on it. */

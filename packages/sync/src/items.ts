@@ -1,5 +1,5 @@
 import type { Match, MatchEvent, NewMatch, SetAsideTaps } from '@padel/contract';
-import type { ServePick, Team } from '@padel/rules';
+import type { ServePick, Slot, Team } from '@padel/rules';
 
 /** A point or an undo, logged or not. */
 export type Move = { id: string; deviceId: string; team: Team | null; undo: boolean; createdAt: string; typed?: boolean };
@@ -14,6 +14,7 @@ export type Content =
   | { kind: 'server'; pick: ServePick; seq: number }
   /** `points` is the score that the player ended on, such as "AAB". */
   | { kind: 'end'; points: string; at: string }
+  | { kind: 'mvp'; slot: Slot | null }
   | { kind: 'note'; note: string };
 
 /**

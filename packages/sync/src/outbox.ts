@@ -6,6 +6,7 @@ export type Outbox = Branches & {
   create: ItemOf<'create'> | undefined;
   picks: ItemOf<'server'>[];
   end: ItemOf<'end'> | undefined;
+  mvp: ItemOf<'mvp'> | undefined;
   note: ItemOf<'note'> | undefined;
   /** A watch's set-aside lists that were answered here, of which the server has not been told. */
   answered: string[];
@@ -43,6 +44,7 @@ export function readOutbox(copy: Copy, stored: Iterable<Item>, delivered: Readon
     create: open('create')[0],
     picks: open('server'),
     end: open('end').at(-1),
+    mvp: open('mvp').at(-1),
     note: open('note').at(-1),
     answered: copy.setAside.map(({ id }) => id).filter((id) => replaced.has(id)),
     spent: unneeded(items.filter(isDone), items, copy),
@@ -66,5 +68,5 @@ export function holdsWork(outbox: Outbox): boolean {
 }
 
 export function isUnsent(outbox: Outbox): boolean {
-  return holdsWork(outbox) || Boolean(outbox.create ?? outbox.end) || outbox.picks.length > 0 || outbox.answered.length > 0;
+  return holdsWork(outbox) || Boolean(outbox.create ?? outbox.end ?? outbox.mvp) || outbox.picks.length > 0 || outbox.answered.length > 0;
 }

@@ -1,7 +1,7 @@
 import type { Match, MatchEvent, NewEvent } from '@padel/contract';
 import { standingPoints } from '@padel/rules';
 import { pointsOf, sharedLength } from './answers';
-import { chain, isClosed, type Item, type Tap } from './items';
+import { chain, isClosed, isRunning, type Item, type Tap } from './items';
 import type { MatchRecord } from './record';
 import { picksAfter } from './shown';
 import type { EngineOptions, Failure, Parked, Reply } from './types';
@@ -14,12 +14,12 @@ export type Request = { what: Parked['what']; send(): Promise<Failure | undefine
 
 export type Context = { record: MatchRecord; options: EngineOptions; refresh(version?: number): void };
 
-/** The next item to send: the match, then taps and serve picks as they were made, then the ending and the note. */
+/** The next item to send: the match, then taps and serve picks as they were made, then the ending, the MVP and the note. */
 export function nextRequest(context: Context): Request | undefined {
   const { record, options } = context;
   const { transport } = options;
   const { copy, outbox, refusals } = record;
-  const { create, end, note, live } = outbox;
+  const { create, end, mvp, note, live } = outbox;
   const params = { id: record.id };
 
   const deliver = (what: Request['what'], item: Item, call: () => Promise<Reply<Match>>): Request => ({
@@ -71,6 +71,10 @@ export function nextRequest(context: Context): Request | undefined {
   const settled = live.length === 0 && outbox.disputes.length === 0;
   if (end && settled && !refusals.has('end') && record.shown.match && isClosed(record.shown.match)) {
     return deliver('end', end, () => transport('POST /matches/:id/finish', { params, body: { seq: copy.log.length } }));
+  }
+
+  if (mvp && !isRunning(copy.match) && !refusals.has('mvp')) {
+    return deliver('mvp', mvp, () => transport('PUT /matches/:id/mvp', { params, body: { slot: mvp.slot } }));
   }
 
   if (!note || refusals.has('note')) return undefined;

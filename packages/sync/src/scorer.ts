@@ -2,7 +2,7 @@ import type { Slot, Team } from '@padel/rules';
 import { movesBetween, pointsByAnswer, teamsOf } from './answers';
 import type { Courier } from './courier';
 import { draftMatch } from './draft';
-import { chain, isClosed, type Content, type Move } from './items';
+import { chain, isClosed, isRunning, type Content, type Move } from './items';
 import { isSameRally } from './reconcile';
 import type { MatchRecord } from './record';
 import type { Answer, EngineOptions, MatchSetup, Outcome, Parked, Prompt } from './types';
@@ -57,6 +57,14 @@ export class Scorer {
       return { content: { kind: 'note', note: note.trim() }, replaces: this.idsOf('note') };
     });
 
+  saveMvp = (slot: Slot | null): Promise<Outcome> =>
+    this.act(() => {
+      const { match } = this.record.shown;
+      if (!match || isRunning(match)) return 'refused';
+      this.record.clearRefusal('mvp');
+      return { content: { kind: 'mvp', slot }, replaces: this.idsOf('mvp') };
+    });
+
   answer = (questionId: string, answer: Answer): Promise<Outcome> =>
     this.act((now) => {
       const { match, events, points, questions } = this.record.shown;
@@ -106,14 +114,16 @@ export class Scorer {
   }
 
   private idsOf(what: Exclude<Parked['what'], 'match'>): string[] {
-    const { live, held, disputes, picks, end, note } = this.record.outbox;
+    const { live, held, disputes, picks, end, mvp, note } = this.record.outbox;
     const { match } = this.record.copy;
     // In a match that still runs, disputed taps are a question and not parked.
     const disputed =
       match && isClosed(match)
         ? disputes.flatMap((dispute): { id: string }[] => (dispute.from === 'watch' ? [dispute] : dispute.taps))
         : [];
-    return { taps: [...live, ...held, ...disputed], server: picks, end: [end], note: [note] }[what].flatMap((entry) => entry?.id ?? []);
+    return { taps: [...live, ...held, ...disputed], server: picks, end: [end], mvp: [mvp], note: [note] }[what].flatMap(
+      (entry) => entry?.id ?? [],
+    );
   }
 
   private act(planFor: (now: string) => Plan, now = new Date(this.options.clock.now()).toISOString()): Promise<Outcome> {

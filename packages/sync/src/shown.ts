@@ -46,6 +46,7 @@ export function show(copy: Copy, outbox: Outbox, refusals: Refusals): Shown {
   const ending = !closed && outbox.end && (score.decided || outbox.end.points === teams.join('')) ? outbox.end : undefined;
 
   const match: Match = { ...base, seq: events.length, servePicks, score, note: outbox.note ? outbox.note.note || null : base.note };
+  if (outbox.mvp) match.mvpSlot = outbox.mvp.slot;
   if (ending) {
     match.state = score.decided ? 'finished' : 'abandoned';
     match.winnerTeam = score.winner ?? 'none';
@@ -59,7 +60,7 @@ export function show(copy: Copy, outbox: Outbox, refusals: Refusals): Shown {
   const late = closed ? [...outbox.live, ...outbox.held, ...outbox.disputes.flatMap((dispute) => dispute.taps)] : [];
   if (late.length > 0) parked.push(park('taps', 'match_closed', late, outbox.live.length ? undefined : outbox.disputes[0]?.baseSeq));
   if (!closed && outbox.end && !ending && outbox.disputes.length === 0) parked.push(park('end', 'played_on'));
-  const pending = { taps: taps.length > 0, server: outbox.picks.length > 0, end: ending, note: outbox.note };
+  const pending = { taps: taps.length > 0, server: outbox.picks.length > 0, end: ending, mvp: outbox.mvp, note: outbox.note };
   for (const [what, code] of refusals) if (what !== 'match' && pending[what]) parked.push(park(what, code, what === 'taps' ? taps : []));
 
   return {

@@ -74,7 +74,7 @@ export type Question = {
 
 /** Something that the server will not take. It stays on disk until the player retries or discards it. */
 export type Parked = {
-  what: 'match' | 'taps' | 'server' | 'end' | 'note';
+  what: 'match' | 'taps' | 'server' | 'end' | 'mvp' | 'note';
   /** An error code of the API, or `played_on` for an ending that the score has moved past. */
   code: string;
   taps: SetAsideTaps['events'];

@@ -1,10 +1,10 @@
 import type { Parked } from '@padel/sync';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { scoreLine } from '@/components/scoring/format';
 import { Button, Card, Column, Inline, Text, toastError } from '@/components/ui';
 import { errorText } from '@/lib/errors';
 import { useSyncEngine } from '@/store/scoring-engine';
-import { scoreLine } from './describe';
 
 const OWN_REASONS = ['match_closed', 'match_deleted', 'not_found', 'played_on'] as const;
 

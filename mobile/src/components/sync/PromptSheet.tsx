@@ -1,9 +1,9 @@
 import type { MatchView, Prompt } from '@padel/sync';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { scoreLine, teamName } from '@/components/scoring/format';
 import { ConfirmSheet } from '@/components/ui';
 import { useSyncEngine } from '@/store/scoring-engine';
-import { scoreLine, teamName } from './describe';
 
 /** A tap that did not count yet: another device just counted the rally, or it could not be stored. */
 export function PromptSheet({ view: { id, match }, prompt }: { view: MatchView; prompt: Prompt }): ReactElement {

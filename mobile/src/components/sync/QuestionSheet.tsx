@@ -2,9 +2,9 @@ import type { Match } from '@padel/contract';
 import type { Answer, Question } from '@padel/sync';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { scoreLine, teamName } from '@/components/scoring/format';
 import { Button, Row, Rows, Sheet, Text } from '@/components/ui';
 import { useDates } from '@/lib/dates';
-import { scoreLine, teamName } from './describe';
 
 type Props = { match: Match; question: Question; onAnswer: (answer: Answer) => void; onClose: () => void };
 

@@ -1,10 +1,10 @@
 import type { MatchView } from '@padel/sync';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { teamName } from '@/components/scoring/format';
 import { Labelled, Notice, Row, Rows, Sheet, toast } from '@/components/ui';
 import { useDates } from '@/lib/dates';
 import { useSyncEngine } from '@/store/scoring-engine';
-import { teamName } from './describe';
 import { ParkedCard } from './ParkedCard';
 import { QuestionSheet } from './QuestionSheet';
 

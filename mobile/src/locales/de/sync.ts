@@ -71,6 +71,7 @@ export default {
     taps_other: '{{count}} Eingaben wurden nicht gesendet',
     server: 'Deine Wahl des Aufschlags wurde nicht gesendet',
     end: 'Das Match wurde nicht beendet',
+    mvp: 'Deine MVP-Wahl wurde nicht gesendet',
     note: 'Deine Notiz wurde nicht gesendet',
     score: 'Dein Stand: {{score}}',
     discard: 'Verwerfen',

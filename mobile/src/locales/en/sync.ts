@@ -68,6 +68,7 @@ export default {
     taps_other: '{{count}} taps were not sent',
     server: 'Your choice of server was not sent',
     end: 'The match was not ended',
+    mvp: 'Your MVP pick was not sent',
     note: 'Your note was not sent',
     score: 'Your score: {{score}}',
     discard: 'Discard',

@@ -1,1 +1,29 @@
-export default {};
+export default {
+  title: 'Watch',
+  deviceName: 'Browser watch',
+  start: 'Start',
+  join: 'Join',
+  leave: 'Leave it running',
+  notSent: 'Not sent yet',
+  done: 'Done',
+  ok: 'OK',
+  pairing: { title: 'Pair this watch', hint: 'Enter this code on your phone: Settings, Devices, Pair a watch.' },
+  setAside: { title: 'Check the score on your phone', hint: 'Another device counted differently. Your taps wait there.' },
+  unpair: { action: 'Unpair', title: 'Unpair this watch?', hint: 'Taps that still wait are sent when you pair it again.', keep: 'Keep it' },
+  pair: {
+    title: 'Pair a watch',
+    lead: 'Open the app on your watch and enter the code that it shows.',
+    label: 'Code on the watch',
+    invalid: 'Enter all 8 digits.',
+    warning: 'Enter only a code from your own watch. It can then start, score and end your matches.',
+    noWatch: 'No Apple Watch?',
+    noWatchHint: 'Open this address in any browser, and use it as a second remote.',
+    submit: 'Pair',
+    paired: '{{name}} is paired',
+    pairedHint: 'It shows your matches in a moment. You can remove it under Devices.',
+  },
+  errors: {
+    pairing_unknown: 'No watch shows this code. Check it and try again.',
+    too_many_pairings: 'Too many codes were tried. Try again in an hour.',
+  },
+};

@@ -8,7 +8,8 @@ import { pairingIn, playerName, teamInWords, teamName, type Scored } from './for
 
 type Props = {
   match: Scored;
-  onPoint: (team: Team) => void;
+  /** Left out, the pads only show the points. */
+  onPoint?: (team: Team) => void;
   disabled?: boolean;
   /** Makes the server's name a button of its own. */
   onChangeServer?: () => void;
@@ -45,51 +46,61 @@ function Pad({ team, ...props }: Props & { team: Team }): ReactElement {
   const serves = !score.decided && pairingIn(score)[team].includes(score.servingSlot);
   const figure = { fontSize: room || 48, lineHeight: Math.round((room || 48) * 1.1), letterSpacing: room * -0.03 };
   const points = score.points[team === 'A' ? 0 : 1];
+  const look = [styles.pad, styles[team], compact && styles.compact];
+  const face = (
+    <>
+      {team === 'A' && <Gradient style={StyleSheet.absoluteFill} />}
+      <Text
+        variant={compact ? 'label' : 'section'}
+        color={inkOf[team]}
+        center
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.3}
+        style={[styles.names, compact && styles.compactNames]}
+      >
+        {teamName(match, team)}
+      </Text>
+      {score.decided ? (
+        <Icon name={score.winner === team ? 'trophy' : 'remove'} size={figure.fontSize * 0.7} color={inkOf[team]} />
+      ) : (
+        <Text
+          variant="display"
+          tabular
+          color={inkOf[team]}
+          allowFontScaling={false}
+          selectable={false}
+          testID={`points-${team}`}
+          style={figure}
+        >
+          {points}
+        </Text>
+      )}
+      {serves && compact && (
+        <View style={styles.ball}>
+          <Icon name="tennisball" size={12} color={team === 'A' ? 'lime' : 'green'} />
+        </View>
+      )}
+    </>
+  );
 
   return (
     <View
       style={styles.half}
       onLayout={({ nativeEvent: { layout } }) => setRoom(Math.floor(Math.min(layout.width * 0.6, layout.height * 0.56)))}
     >
-      <Touchable
-        label={t('pointFor', { team: teamInWords(match, team, t) })}
-        testID={`pad-${team}`}
-        disabled={disabled}
-        onPress={() => onPoint(team)}
-        style={[styles.pad, styles[team], compact && styles.compact]}
-      >
-        {team === 'A' && <Gradient style={StyleSheet.absoluteFill} />}
-        <Text
-          variant={compact ? 'label' : 'section'}
-          color={inkOf[team]}
-          center
-          numberOfLines={2}
-          maxFontSizeMultiplier={1.3}
-          style={[styles.names, compact && styles.compactNames]}
+      {onPoint ? (
+        <Touchable
+          label={t('pointFor', { team: teamInWords(match, team, t) })}
+          testID={`pad-${team}`}
+          disabled={disabled}
+          onPress={() => onPoint(team)}
+          style={look}
         >
-          {teamName(match, team)}
-        </Text>
-        {score.decided ? (
-          <Icon name={score.winner === team ? 'trophy' : 'remove'} size={figure.fontSize * 0.7} color={inkOf[team]} />
-        ) : (
-          <Text
-            variant="display"
-            tabular
-            color={inkOf[team]}
-            allowFontScaling={false}
-            selectable={false}
-            testID={`points-${team}`}
-            style={figure}
-          >
-            {points}
-          </Text>
-        )}
-        {serves && compact && (
-          <View style={styles.ball}>
-            <Icon name="tennisball" size={12} color={team === 'A' ? 'lime' : 'green'} />
-          </View>
-        )}
-      </Touchable>
+          {face}
+        </Touchable>
+      ) : (
+        <View style={look}>{face}</View>
+      )}
       {serves && !compact && <ServerLine {...props} team={team} />}
     </View>
   );

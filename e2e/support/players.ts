@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import type { RouteInput, RouteKey, RouteReply } from '@padel/contract';
+import type { ErrorReply, RouteInput, RouteKey, RouteReply } from '@padel/contract';
 import { addressOf } from '@padel/contract/address';
 import type { TestServer } from './server';
 
@@ -14,7 +14,7 @@ export function apiClient(server: TestServer, token?: string) {
       headers: { ...(token && { authorization: `Bearer ${token}` }), ...(sendsBody && { 'content-type': 'application/json' }) },
       body: sendsBody ? JSON.stringify(body ?? {}) : undefined,
     });
-    const reply = await response.json();
+    const reply = (await response.json()) as RouteReply<Key> & Partial<ErrorReply>;
     if (response.ok) return reply;
     throw Object.assign(new Error(`${key} answered ${response.status}: ${JSON.stringify(reply)}`), {
       status: response.status,

@@ -30,6 +30,11 @@
       :focus-visible {
         outline: 2px solid #5b4fc9;
       }
+      input:focus-visible,
+      textarea:focus-visible {
+        outline-color: #0c6a57;
+        outline-offset: -1px;
+      }
     </style>
   </head>
   <body>

@@ -3,6 +3,7 @@
 import { mkdir, readdir, readFile, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
+import { format, resolveConfig } from 'prettier';
 import subsetFont from 'subset-font';
 
 const { resolve } = createRequire(import.meta.url);
@@ -69,4 +70,5 @@ const fonts = [
 ];
 let css = '';
 for (const font of fonts) css += await cut(font);
-await writeFile(join(output, 'fonts.css'), css);
+const sheet = join(output, 'fonts.css');
+await writeFile(sheet, await format(css, { ...(await resolveConfig(sheet)), parser: 'css' }));

@@ -21,7 +21,7 @@ export function EmailStep({ email, sendCode }: { email: string; sendCode: (email
 
   const passkey = useTask(async () => setNoPasskey(!(await dispatch(signInWithPasskey()))));
   const code = useTask(sendCode);
-  const submit = handleSubmit((values) => code.run(values.email.trim()));
+  const submit = handleSubmit((values) => code.run(values.email.trim().toLowerCase()));
   const idle = !code.error && !passkey.error && !code.busy && !passkey.busy;
 
   return (

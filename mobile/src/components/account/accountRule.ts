@@ -4,7 +4,7 @@ type Field = 'email' | 'signInCode' | 'username' | 'displayName';
 export function accountRule(field: Field, message: string): { validate: (value: string | null) => Promise<string | true> } {
   return {
     validate: (value) =>
-      import('@padel/contract/accounts').then(
+      import('@padel/contract').then(
         (schemas) => schemas[field].safeParse(value).success || message,
         // Offline, the request that follows gives the better message.
         () => true,

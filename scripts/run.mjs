@@ -19,6 +19,7 @@ const commands = {
   start: () => build().then(() => server('serve')),
   demo: () => build().then(() => server('demo')),
   import: () => buildServer().then(() => server('import')),
+  feed: () => buildServer().then(() => server('feed')),
   backup: () => buildServer().then(() => server('backup')),
   restore: () => buildServer().then(() => server('restore')),
   replay: () => run('tsx', ['scripts/replay.ts']),

@@ -232,6 +232,49 @@ CREATE TABLE "seat_links" (
 	CONSTRAINT "seat_links_code_unique" UNIQUE("code")
 );
 --> statement-breakpoint
+CREATE TABLE "added_venues" (
+	"user_id" uuid NOT NULL,
+	"venue_id" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "added_venues_user_id_venue_id_pk" PRIMARY KEY("user_id","venue_id")
+);
+--> statement-breakpoint
+CREATE TABLE "court_slots" (
+	"feed_id" uuid NOT NULL,
+	"item_id" text NOT NULL,
+	"court_label" text NOT NULL,
+	"start_at" timestamp (3) with time zone NOT NULL,
+	"end_at" timestamp (3) with time zone NOT NULL,
+	"status" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "downloaded_countries" (
+	"country" text PRIMARY KEY NOT NULL,
+	"downloaded_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "favorites" (
+	"user_id" uuid NOT NULL,
+	"venue_id" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "favorites_user_id_venue_id_pk" PRIMARY KEY("user_id","venue_id")
+);
+--> statement-breakpoint
+CREATE TABLE "venue_feeds" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"venue_id" text NOT NULL,
+	"url" text NOT NULL,
+	"court_label" text,
+	"opens_at" integer DEFAULT 8 NOT NULL,
+	"closes_at" integer DEFAULT 22 NOT NULL,
+	"facility" text,
+	"next_url" text,
+	"fetched_at" timestamp (3) with time zone,
+	"due_at" timestamp (3) with time zone,
+	"problem" text,
+	CONSTRAINT "venue_feeds_venueId_url_unique" UNIQUE("venue_id","url")
+);
+--> statement-breakpoint
 CREATE TABLE "venues" (
 	"id" text PRIMARY KEY NOT NULL,
 	"name" text NOT NULL,
@@ -241,7 +284,8 @@ CREATE TABLE "venues" (
 	"court_count" integer,
 	"indoor" boolean,
 	"booking_url" text,
-	"source" text NOT NULL
+	"source" text NOT NULL,
+	"search" text DEFAULT '' NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "watch_pairing_tries" (
@@ -287,6 +331,12 @@ ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" F
 ALTER TABLE "avatars" ADD CONSTRAINT "avatars_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "seat_links" ADD CONSTRAINT "seat_links_match_id_matches_id_fk" FOREIGN KEY ("match_id") REFERENCES "public"."matches"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "seat_links" ADD CONSTRAINT "seat_links_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "added_venues" ADD CONSTRAINT "added_venues_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "added_venues" ADD CONSTRAINT "added_venues_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "court_slots" ADD CONSTRAINT "court_slots_feed_id_venue_feeds_id_fk" FOREIGN KEY ("feed_id") REFERENCES "public"."venue_feeds"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "favorites" ADD CONSTRAINT "favorites_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "favorites" ADD CONSTRAINT "favorites_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "venue_feeds" ADD CONSTRAINT "venue_feeds_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "watch_pairing_tries" ADD CONSTRAINT "watch_pairing_tries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "watch_pairings" ADD CONSTRAINT "watch_pairings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "devices_by_user" ON "devices" USING btree ("user_id");--> statement-breakpoint
@@ -305,4 +355,9 @@ CREATE INDEX "matches_by_owner" ON "matches" USING btree ("owner_id","ended_at")
 CREATE INDEX "matches_live" ON "matches" USING btree ("owner_id") WHERE state = 'live';--> statement-breakpoint
 CREATE INDEX "matches_in_order_of_play" ON "matches" USING btree ("ended_at","id") WHERE rated;--> statement-breakpoint
 CREATE INDEX "set_aside_taps_by_match" ON "set_aside_taps" USING btree ("match_id");--> statement-breakpoint
-CREATE INDEX "notifications_inbox" ON "notifications" USING btree ("user_id","position");
+CREATE INDEX "notifications_inbox" ON "notifications" USING btree ("user_id","position");--> statement-breakpoint
+CREATE INDEX "court_slots_by_time" ON "court_slots" USING btree ("feed_id","start_at");--> statement-breakpoint
+CREATE INDEX "court_slots_by_item" ON "court_slots" USING btree ("feed_id","item_id");--> statement-breakpoint
+CREATE INDEX "venues_by_position" ON "venues" USING btree ("lat","lng");--> statement-breakpoint
+CREATE INDEX "venues_by_name" ON "venues" USING btree ("search","id");--> statement-breakpoint
+CREATE INDEX "venues_by_trigram" ON "venues" USING gin ("search" gin_trgm_ops) WITH (gin_pending_list_limit=64);

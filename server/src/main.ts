@@ -1,5 +1,6 @@
 import { Command } from 'commander';
 import { demo } from './commands/demo';
+import { feedCommand } from './commands/feed';
 import { importCommand } from './commands/import';
 import { serve } from './commands/serve';
 import { loadConfig } from './config';
@@ -24,6 +25,7 @@ program
   .description('serve a made-up club from memory')
   .action(() => demo(process.env));
 program.addCommand(importCommand);
+program.addCommand(feedCommand);
 
 await program.parseAsync().catch((error: Error) => {
   console.error(error.cause instanceof Error ? error.cause.message : error.message);

@@ -58,7 +58,11 @@ const city = z.object({
   lng: z.number(),
 });
 
-const numeric = (schema: z.ZodNumber) => z.coerce.number<number | string>().pipe(schema).optional();
+const numeric = (schema: z.ZodNumber) =>
+  z
+    .union([z.number(), z.string().trim().min(1).transform(Number)])
+    .pipe(schema)
+    .optional();
 const filter = z.union([z.boolean(), flag]).optional();
 
 const venueQuery = pageQuery

@@ -6,7 +6,8 @@ import { runOperatorCommand } from './operator-link';
 export const importCommand = new Command('import')
   .description('load a directory from a file, or from its online source')
   .addArgument(new Argument('<directory>').choices(['venues', 'rackets', 'tournaments']))
-  .argument('[file]')
+  .argument('[file]', 'a CSV file or, for venues, a saved Overpass reply')
+  .option('--country <code>', 'download the venues of one country, such as AT')
   .action((directory: string, file: string | undefined, options: Record<string, string>) =>
     runOperatorCommand(loadConfig(process.env), `import ${directory}`, { ...options, file: file && resolve(file) }),
   );

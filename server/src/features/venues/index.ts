@@ -1,5 +1,13 @@
 import type { Core } from '../../core';
+import { addFeedCommands } from './feeds/commands';
+import { defineFeedJob } from './feeds/refresh';
+import { addVenueImport } from './import';
+import { addVenueRoutes } from './routes';
+
+export { writeVenues } from './directory';
 
 export function venuesFeature(core: Core): void {
-  void core;
+  addVenueRoutes(core);
+  addFeedCommands(core);
+  addVenueImport(core, defineFeedJob(core));
 }

@@ -58,6 +58,14 @@ function unneeded(done: Item[], items: Item[], copy: Copy): Item[] {
   return done.filter((item) => !item.replaces.some((id) => present.has(id)));
 }
 
+/** Spares the usual tap a new reading of a long queue. Undefined for any item but one that simply continues the score. */
+export function withNextTap(outbox: Outbox, { log }: Copy, item: Item): Outbox | undefined {
+  const taps = tapsOf(item);
+  const head = outbox.live.at(-1) ?? log.at(-1);
+  const continues = head && head.id === taps[0]?.prev?.id && item.replaces.length === 0 && outbox.held.length === 0;
+  return continues ? { ...outbox, live: [...outbox.live, ...taps] } : undefined;
+}
+
 export function waitingTaps({ live, held }: Outbox): number {
   return live.length + held.length;
 }

@@ -1,6 +1,6 @@
 import type { Disk } from './disk';
 import { NO_COPY, type Content, type Copy, type Item, type Tap } from './items';
-import { readOutbox, type Outbox } from './outbox';
+import { readOutbox, withNextTap, type Outbox } from './outbox';
 import { show, type Shown } from './shown';
 import type { Parked } from './types';
 
@@ -44,8 +44,9 @@ export class MatchRecord {
   async add(id: string, content: Content, replaces: string[] = []): Promise<void> {
     const item = { ...content, id, order: ++this.lastOrder, replaces };
     await this.disk.writeItem(this.id, item);
+    const outbox = withNextTap(this.outbox, this.copy, item);
     this.items.set(id, item);
-    this.changed();
+    this.changed(outbox);
   }
 
   /** Takes in what is on disk, at launch and after another tab wrote. */
@@ -115,8 +116,8 @@ export class MatchRecord {
     });
   }
 
-  private changed(): void {
-    this.memo = {};
+  private changed(outbox?: Outbox): void {
+    this.memo = { outbox };
     this.onChange();
   }
 }

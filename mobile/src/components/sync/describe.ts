@@ -1,0 +1,1 @@
+export { scoreLine, teamName } from '@/components/scoring/format';

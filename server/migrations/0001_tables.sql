@@ -90,10 +90,21 @@ CREATE TABLE "socket_io_attachments" (
 CREATE TABLE "level_history" (
 	"match_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
+	"slot" smallint NOT NULL,
+	"results" text NOT NULL,
+	"earlier" smallint NOT NULL,
 	"before" smallint NOT NULL,
 	"after" smallint NOT NULL,
 	"at" timestamp (3) with time zone NOT NULL,
+	"stale" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "level_history_match_id_user_id_pk" PRIMARY KEY("match_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "level_queue" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"match_id" uuid NOT NULL,
+	"since" timestamp (3) with time zone NOT NULL,
+	"user_ids" jsonb NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "americano_rounds" (
@@ -350,6 +361,7 @@ CREATE UNIQUE INDEX "friendships_one_per_pair" ON "friendships" USING btree (lea
 CREATE INDEX "friendships_sent" ON "friendships" USING btree ("requester_id","state");--> statement-breakpoint
 CREATE INDEX "friendships_received" ON "friendships" USING btree ("addressee_id","state");--> statement-breakpoint
 CREATE INDEX "level_history_by_user" ON "level_history" USING btree ("user_id","at","match_id");--> statement-breakpoint
+CREATE INDEX "level_history_stale" ON "level_history" USING btree ("at","match_id") WHERE stale;--> statement-breakpoint
 CREATE INDEX "match_players_history" ON "match_players" USING btree ("user_id","ended_at","match_id");--> statement-breakpoint
 CREATE INDEX "matches_by_owner" ON "matches" USING btree ("owner_id","ended_at");--> statement-breakpoint
 CREATE INDEX "matches_live" ON "matches" USING btree ("owner_id") WHERE state = 'live';--> statement-breakpoint

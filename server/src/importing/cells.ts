@@ -15,7 +15,7 @@ export function cell<Value>(expected: string, read: (text: string) => Value | un
 }
 
 function readDecimal(text: string): number | undefined {
-  const plain = text.replace(',', '.').replace('−', '-');
+  const plain = text.normalize('NFKC').replace(',', '.').replace('−', '-');
   return /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i.test(plain) ? Number(plain) : undefined;
 }
 

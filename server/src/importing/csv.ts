@@ -21,6 +21,8 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const ROWS_ABOVE_HEADER = 30;
 const CHUNK_LENGTH = 32_768;
 const PROBLEMS_SHOWN = 100;
+const NOTHING = /^([-–?]|#?n\/a|null)$/i;
+const TOTAL = /^((grand )?total|sum|summe|gesamt(ergebnis)?):?$/i;
 
 const headingKey = (heading: string): string => fold(heading).replaceAll(' ', '');
 
@@ -69,9 +71,15 @@ export async function readCsv<Row extends z.ZodObject>(content: string, format: 
   function readRow(raw: string[], brokenQuotes: boolean): unknown {
     const line = nextLine;
     nextLine += raw.join('').split('\n').length;
-    const values = raw.map((value) => value.replace(/\s+/g, ' ').trim());
+    const values = raw.map((value) =>
+      value
+        .replace(/[\s\p{Cc}]+/gu, ' ')
+        .trim()
+        .replace(NOTHING, ''),
+    );
     if (index++ <= headerIndex || !values.some(Boolean)) return;
     const refuse = (cause: string): unknown => result.problems.push({ line, cause });
+    if (TOTAL.test(values.find(Boolean) ?? '')) return refuse('a row of totals');
     if (brokenQuotes) return refuse(`a quote is not closed, which spoils the file up to line ${nextLine - 1}`);
     if (values.slice(columns.length).some(Boolean))
       return refuse(`more cells than the header has. Put quotes around a value that holds "${delimiter}"`);

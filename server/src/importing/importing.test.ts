@@ -22,14 +22,15 @@ describe('CSV files', () => {
   });
 
   test('a bad row is named by its line, also far down and after a cell of several lines', async () => {
-    const text = `name,weightKg,note\n${'a,1,"two\nlines"\n'.repeat(5000)}b,heavy\n,2\nc,1,5,x\nd,4\n"e,5\nf,6\n`;
+    const text = `name,weightKg,note\n${'a,1,"two\nlines"\n'.repeat(5000)}b,heavy\n,2\nc,1,5,x\nd,4,n/a\nTotal,9\n"e,5\nf,6\n`;
     const { rows, problems } = await readCsv(text, format);
-    expect(rows).toHaveLength(5001);
+    expect(rows.slice(5000)).toEqual([{ name: 'd', weightKg: 4, line: 10_005 }]);
     expect(problems).toEqual([
       { line: 10_002, cause: 'weightKg "heavy": expected a number such as 4.5' },
       { line: 10_003, cause: 'name is empty' },
       { line: 10_004, cause: expect.stringContaining('more cells than the header') },
-      { line: 10_006, cause: expect.stringContaining('a quote is not closed') },
+      { line: 10_006, cause: 'a row of totals' },
+      { line: 10_007, cause: expect.stringContaining('a quote is not closed') },
     ]);
   });
 

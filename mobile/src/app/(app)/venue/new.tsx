@@ -11,7 +11,7 @@ type Club = { name: string; address: string; courtCount: string; indoor: boolean
 
 /** Checks with the server's own schema. Offline it cannot be loaded, and the request that follows says why. */
 function fits(fact: 'name' | 'address' | 'courtCount', value: unknown, message: string): Promise<string | true> {
-  return import('@padel/contract/venues').then(
+  return import('@padel/contract').then(
     ({ venueFacts }) => venueFacts[fact].safeParse(value).success || message,
     () => true,
   );

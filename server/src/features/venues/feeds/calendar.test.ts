@@ -54,5 +54,6 @@ test('opening hours in the file replace the operator’s', () => {
 
 test('a broken calendar is refused, not taken for free', () => {
   expect(() => slotsOf(event('DTSTART;TZID=Nowhere:20270326T180000'))).toThrow('unknown time zone "Nowhere"');
+  expect(() => slotsOf(event('RDATE;VALUE=PERIOD:20270330T100000Z/PT2H'))).toThrow('no DTSTART');
   expect(() => calendarSlots('BEGIN:VCALENDAR\r\nBEGIN:VEVENT\r\nDTSTART:2027', court)).toThrow('cannot be read');
 });

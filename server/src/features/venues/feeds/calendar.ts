@@ -41,7 +41,7 @@ function periodOf(period: InstanceType<typeof ICAL.Period>, property: Property, 
 /** When an event takes place, leaving out the occurrences that start at a time in `moved`. */
 function occurrences(event: Component, window: Window, moved: number[] = []): Period[] {
   const startProperty = event.getFirstProperty('dtstart');
-  if (!startProperty) return [];
+  if (!startProperty) throw new Error('an event has no DTSTART');
   const { startDate, endDate } = new ICAL.Event(event, { exceptions: [] });
   const length = instantOf(endDate, event.getFirstProperty('dtend') ?? startProperty, window) - instantOf(startDate, startProperty, window);
   const from = (time: Time, property: Property): Period => {

@@ -47,6 +47,7 @@ test('a viewer whose socket is cut polls, says when the scorer was last heard, a
       socket.send(message);
     });
   });
+  await viewer.clock.install();
   await viewer.goto(`/live/${token}`);
   await expect.poll(() => joins).toBe(1);
   await match.play('A');
@@ -57,12 +58,14 @@ test('a viewer whose socket is cut polls, says when the scorer was last heard, a
   await Promise.all(sockets.map((socket) => socket.close()));
   const pushedBefore = pushes;
   await match.play('AB');
+  await viewer.clock.fastForward(5000);
   await expectPoints(viewer, '30', '15');
   expect(pushes).toBe(pushedBefore);
 
   await viewer.route('**/api/live/*', (route) => route.abort());
   const { lastContactAt } = await lena.api('GET /matches/:id', { params: match.params });
   const time = new Date(lastContactAt).toLocaleTimeString('en-GB', { timeStyle: 'short', timeZone: 'Europe/Vienna' });
+  await viewer.clock.fastForward(5000);
   await expect(viewer.getByTestId('live-status')).toHaveText('Reconnecting');
   await expect(viewer.getByText(`Last updated ${time}`)).toBeVisible();
   await expectPoints(viewer, '30', '15');
@@ -70,6 +73,7 @@ test('a viewer whose socket is cut polls, says when the scorer was last heard, a
 
   // With polls still failing, only the socket can bring the next point.
   cut = false;
+  await viewer.clock.fastForward(5000);
   await expect.poll(() => joins).toBe(2);
   await match.play('B');
   await expectPoints(viewer, '30', '30');

@@ -1,6 +1,6 @@
 import type { Match } from '@padel/contract';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, CourtLines, Gradient, Inline, Row, Rows, Tag, Text } from '@/components/ui';
@@ -25,7 +25,7 @@ function StartHero(): ReactElement {
         <Text variant="overline" color="green">
           {rulesText(setup.rules, t)}
         </Text>
-        <Text variant="title" heading={2}>
+        <Text variant="title" heading={2} style={styles.question}>
           {t('hero.ready')}
         </Text>
       </View>
@@ -56,7 +56,8 @@ function ResumeHero({ match }: { match: Match }): ReactElement {
 /** Start a match, or resume the newest running one with its live score. */
 export function HomeHero(): ReactElement {
   const { t } = useTranslation('scoring');
-  const [newest, ...older] = useLocalMatches().running;
+  // Home stays mounted under the scorer, where it must not hold up the paint of a tap.
+  const [newest, ...older] = useDeferredValue(useLocalMatches().running);
   if (!newest) return <StartHero />;
   return (
     <>
@@ -89,7 +90,8 @@ const styles = StyleSheet.create({
   },
   start: { padding: 20, backgroundColor: colors.greenTint },
   // Only half a court shows, running off the card's edge.
-  court: { position: 'absolute', top: -10, bottom: -6, left: '66%', width: 290 },
-  words: { maxWidth: '72%', gap: spacing.xs },
+  court: { position: 'absolute', top: -10, bottom: -6, left: '68%', width: 290 },
+  words: { maxWidth: '76%', gap: spacing.xs },
+  question: { maxWidth: 200 },
   startButton: { alignSelf: 'flex-start', paddingHorizontal: spacing.xxl },
 });

@@ -51,7 +51,7 @@ function StatusLine({ match, cutOff, scale }: { match: Watched; cutOff: boolean;
           {t(`viewer.${status}`)}
         </Text>
       </View>
-      <Text color="onGreen" tabular style={caption}>
+      <Text color="onGreen" style={caption}>
         {t('viewer.lastUpdated', { time })}
       </Text>
     </View>
@@ -65,9 +65,9 @@ export function LiveBoard({ match, cutOff, children }: { match: Watched; cutOff:
   const { americano, decided } = match.score;
   const running = match.state === 'live';
   const upright = height > width;
-  const scale = Math.max(1, Math.min(width / 400, height / (americano ? 370 : 290)));
+  const scale = Math.max(1, Math.min(width / 400, height / (americano ? 300 : 230)));
   const smallScale = Math.max(1, scale / 2);
-  const spaced = { gap: spacing.md * smallScale, paddingHorizontal: spacing.lg * (scale - 1) };
+  const spaced = { gap: spacing.md * smallScale, paddingHorizontal: spacing.sm * (scale - 1) };
   const showsPads = upright && running && !decided;
 
   useEffect(() => (running ? keepAwake() : undefined), [running]);

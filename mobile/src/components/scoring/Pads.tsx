@@ -131,7 +131,7 @@ const styles = StyleSheet.create({
     ...shadows.raised,
   },
   compact: { borderRadius: radius.md },
-  A: { backgroundColor: colors.green },
+  A: { backgroundColor: colors.green, borderWidth: 2, borderColor: colors.green },
   B: { backgroundColor: colors.lime, borderWidth: 2, borderColor: colors.greenDark },
   names: { position: 'absolute', top: spacing.lg + spacing.xs, left: spacing.sm, right: spacing.sm },
   compactNames: { top: spacing.xs, left: 2, right: 2, fontSize: 11, lineHeight: 13 },

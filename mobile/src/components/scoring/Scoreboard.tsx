@@ -3,9 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from '@/components/ui';
+import { joinFacts } from '@/lib/format';
 import { colors, radius, shadows } from '@/theme';
 import { boardSizes } from './boardSizes';
-import { pairingIn, scoreLine, teamInWords, teamName, teamNames, type Scored } from './format';
+import { pairingIn, playerName, scoreLine, teamInWords, type Scored } from './format';
 
 type Props = {
   match: Scored;
@@ -24,18 +25,32 @@ function TeamRow({ match, team, points, dark, scale = 1 }: Props & { team: Team 
   const running = !score.decided;
   const countsGames = running && (score.phase === 'game' || score.phase === 'tiebreak');
   const showsPoints = running && (points || !countsGames);
-  const serves = running && points && pairingIn(score)[team].includes(score.servingSlot);
+  const pair = pairingIn(score)[team];
+  // On a TV each player has a line, so that the ball shows who serves.
+  const lines = scale > 2 ? pair.map((slot) => [slot]) : [pair];
   const fixed = { allowFontScaling: false, tabular: true, center: true, variant: 'heading' } as const;
 
   return (
     <View style={[styles.row, size.row, team === 'B' && [styles.second, dark && styles.secondDark]]}>
       <View style={[styles.mark, size.mark, styles[team]]} />
-      <View style={[styles.names, size.names]}>
-        <Text variant="strong" color={ink} numberOfLines={2} maxFontSizeMultiplier={1.3} style={[styles.name, size.name]}>
-          {scale > 2 ? teamNames(match, team).join('\n') : teamName(match, team)}
-        </Text>
-        {serves && <Icon name="tennisball" size={13 * scale} color={dark ? 'lime' : 'green'} />}
-        {score.winner === team && <Icon name="trophy" size={14 * scale} color={dark ? 'gold' : 'goldText'} />}
+      <View style={styles.lines}>
+        {lines.map((slots) => (
+          <View key={slots[0]} style={[styles.names, size.names]}>
+            <Text
+              variant="strong"
+              color={ink}
+              numberOfLines={3 - lines.length}
+              maxFontSizeMultiplier={1.3}
+              style={[styles.name, size.name]}
+            >
+              {joinFacts(...slots.map((slot) => playerName(match.players, slot)))}
+            </Text>
+            {running && points && slots.includes(score.servingSlot) && (
+              <Icon name="tennisball" size={13 * scale} color={dark ? 'lime' : 'green'} />
+            )}
+            {score.winner === team && <Icon name="trophy" size={14 * scale} color={dark ? 'gold' : 'goldText'} />}
+          </View>
+        ))}
       </View>
       {score.sets.map((set, index) => {
         const tiebreak = score.tiebreaks[index];
@@ -97,7 +112,8 @@ const styles = StyleSheet.create({
   mark: { borderRadius: radius.pill, borderWidth: 1, borderColor: colors.courtLineOnTint },
   A: { backgroundColor: colors.greenBright },
   B: { backgroundColor: colors.lime },
-  names: { flex: 1, flexDirection: 'row', alignItems: 'center' },
+  lines: { flex: 1 },
+  names: { flexDirection: 'row', alignItems: 'center' },
   name: { flexShrink: 1 },
   set: { flexDirection: 'row', justifyContent: 'center' },
   games: { backgroundColor: colors.greenTint },

@@ -21,6 +21,8 @@ export function ScorerHeader({ matchId, watching, onEnd }: { matchId: string; wa
   );
 }
 
+const ROOM_BESIDE_ICON = 6;
+
 type ActionsProps = {
   matchId: string;
   decided: boolean;
@@ -37,7 +39,15 @@ export function ScorerActions({ matchId, decided, canUndo, narrow, onUndo, onEnd
   const openCamera = (mode: 'stream' | 'record'): void => router.push(`/match/${matchId}/camera?mode=${mode}`);
   return (
     <Inline style={styles.actions}>
-      <Button grow variant="outline" icon="arrow-undo" label={t('scorer.undo')} disabled={!canUndo} onPress={onUndo} style={styles.tall} />
+      <Button
+        grow
+        variant="outline"
+        icon={t('scorer.undo').length <= ROOM_BESIDE_ICON ? 'arrow-undo' : undefined}
+        label={t('scorer.undo')}
+        disabled={!canUndo}
+        onPress={onUndo}
+        style={styles.tall}
+      />
       {decided ? (
         <Button grow iconAfter="arrow-forward" label={t('scorer.finish')} onPress={onEnd} style={[styles.tall, styles.finish]} />
       ) : (

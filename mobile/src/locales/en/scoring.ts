@@ -40,7 +40,7 @@ export default {
     games: 'Games {{score}}',
   },
   hero: {
-    ready: 'Ready for the next one?',
+    ready: 'Ready for the\u00a0next\u00a0one?',
     start: 'Start match',
     resume: 'Resume',
     another: 'New match',

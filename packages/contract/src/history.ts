@@ -7,7 +7,7 @@ import { format, matchRules, slot } from './score';
 export const DISPUTE_DAYS = 7;
 
 /** In Americano, first place wins, shared or not. */
-export const ownResult = z.enum(['won', 'lost', 'unfinished']);
+const ownResult = z.enum(['won', 'lost', 'unfinished']);
 
 export const historyFilter = z.object({
   result: ownResult.optional(),
@@ -120,7 +120,6 @@ export const historyErrors = {
   seat_disputed: 422,
 } as const;
 
-export type OwnResult = z.input<typeof ownResult>;
 export type HistoryFilter = z.input<typeof historyFilter>;
 export type HistoryTotals = z.input<typeof historyTotals>;
 export type HistoryChoices = z.input<typeof historyChoices>;

@@ -35,7 +35,14 @@ export function MvpPicker({ players, value, onChange }: Props): ReactElement {
             </>
           );
           return onChange ? (
-            <Touchable key={slot} role="radio" label={name} aria-checked={picked} onPress={() => onChange(picked ? null : slot)} style={styles.player}>
+            <Touchable
+              key={slot}
+              role="radio"
+              label={name}
+              aria-checked={picked}
+              onPress={() => onChange(picked ? null : slot)}
+              style={styles.player}
+            >
               {face}
             </Touchable>
           ) : (

@@ -119,7 +119,8 @@ export default {
     action: 'Ich war nicht dabei',
     until: 'Möglich bis {{date}}',
     title: 'Du warst nicht dabei?',
-    message: 'Dein Platz geht an einen Gast, und das Match verlässt deinen Verlauf. Es zählt für kein Level mehr, und die anderen sehen, dass du das gesagt hast.',
+    message:
+      'Dein Platz geht an einen Gast, und das Match verlässt deinen Verlauf. Es zählt für kein Level mehr, und die anderen sehen, dass du das gesagt hast.',
     confirm: 'Trag mich aus',
     done: 'Du bist aus dem Match ausgetragen',
     said: '{{name}} sagt „Ich war nicht dabei“, deshalb ist das Match nicht gewertet.',
@@ -137,7 +138,8 @@ export default {
     saveResult: 'Ergebnis speichern',
     saveChanges: 'Änderungen speichern',
     retyped: 'Mit anderen Regeln gilt das Ergebnis als eingetragen, und die Punktestatistik entfällt.',
-    recomputes: 'Änderst du Spieler, Ergebnis oder Datum, werden die Level neu berechnet. Ein geänderter Satz verliert seine Punktestatistik, ebenso die Sätze danach.',
+    recomputes:
+      'Änderst du Spieler, Ergebnis oder Datum, werden die Level neu berechnet. Ein geänderter Satz verliert seine Punktestatistik, ebenso die Sätze danach.',
     ownerOnly: 'Nur wer ein Match gestartet hat, kann es bearbeiten.',
     reload: 'Neu laden',
     discardTitle: 'Änderungen verwerfen?',

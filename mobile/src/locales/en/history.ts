@@ -117,7 +117,8 @@ export default {
     action: 'I didn’t play this',
     until: 'Possible until {{date}}',
     title: 'You didn’t play this?',
-    message: 'Your seat becomes a guest’s and the match leaves your history. It no longer counts for anyone’s level, and the others see that you said so.',
+    message:
+      'Your seat becomes a guest’s and the match leaves your history. It no longer counts for anyone’s level, and the others see that you said so.',
     confirm: 'Take me out',
     done: 'You’re out of that match',
     said: '{{name}} said “I didn’t play this”, so the match is not rated.',

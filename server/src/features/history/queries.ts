@@ -1,6 +1,6 @@
 // Every query starts from the player's own index entries and looks the rest up by key, so its cost does not grow with the database.
 // `offset 0` keeps the planner from turning such a look-up into a join over the whole table.
-import { id, time, type historyFilter, type HistoryChoices, type HistoryTotals } from '@padel/contract';
+import { id, time, type historyFilter, type HistoryChoices, type HistoryTotals, type keptNote } from '@padel/contract';
 import { sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import { only, queryRows, type Db } from '../../db/database';
@@ -35,9 +35,11 @@ const RESULT = sql`case
     ) standings
   ) end`;
 
-const withSeat = (condition: SQL): SQL => sql`exists (select from match_players other where other.match_id = m.id and ${condition} offset 0)`;
+const withSeat = (condition: SQL): SQL =>
+  sql`exists (select from match_players other where other.match_id = m.id and ${condition} offset 0)`;
 
-const folded = (text: SQL): SQL => sql`lower(unaccent(${text}))`;
+const ACCENTS = String.raw`[\u0300-\u036f]`;
+const folded = (text: SQL): SQL => sql`lower(regexp_replace(normalize(${text}, nfd), ${ACCENTS}, '', 'g'))`;
 
 function withNote(userId: string, search: string): SQL {
   const words = search.split(/\s+/).map((word) => sql`strpos(${folded(sql`n.note`)}, ${folded(sql`${word}::text`)}) > 0`);
@@ -66,7 +68,13 @@ function follows(key: HistoryKey | undefined, endedAt: SQL, matchId: SQL): SQL {
   return sql`(${endedAt}, ${matchId}) < (${key.endedAt.toISOString()}::timestamptz, ${key.id}::uuid)`;
 }
 
-export async function historyKeys(db: Db, userId: string, filter: Filter, after: HistoryKey | undefined, limit: number): Promise<HistoryKey[]> {
+export async function historyKeys(
+  db: Db,
+  userId: string,
+  filter: Filter,
+  after: HistoryKey | undefined,
+  limit: number,
+): Promise<HistoryKey[]> {
   const latest = (source: SQL, endedAt: SQL, matchId: SQL): SQL => sql`(select m.id, m.ended_at from ${source}
     and ${passes(userId, filter, endedAt)} and ${follows(after, endedAt, matchId)} order by ${endedAt} desc, ${matchId} desc limit ${limit})`;
   const rows = await queryRows<{ id: string; ended_at: string | null }>(
@@ -113,4 +121,19 @@ export async function historyChoices(db: Db, userId: string): Promise<HistoryCho
       from ${own} own where venue_id is not null group by venue_id order by matches desc, name limit ${MAX_CHOICES}`,
   );
   return { players, venues };
+}
+
+/** Notes on matches that were deleted, or in which the player no longer has a seat. */
+export async function keptNotes(db: Db, userId: string): Promise<z.output<typeof keptNote>[]> {
+  const rows = await queryRows<{ matchId: string; note: string; playedAt: string }>(
+    db,
+    sql`select n.match_id as "matchId", n.note, coalesce(
+        (select played_at from match_tombstones where id = n.match_id), (select ended_at from matches where id = n.match_id), n.updated_at
+      ) as "playedAt"
+      from match_notes n where n.user_id = ${userId}
+        and not exists (select from match_players where match_id = n.match_id and user_id = ${userId} offset 0)
+        and not exists (select from matches where id = n.match_id and owner_id = ${userId} offset 0)
+      order by "playedAt" desc`,
+  );
+  return rows.map((row) => ({ ...row, playedAt: new Date(row.playedAt) }));
 }

@@ -1,5 +1,4 @@
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import Fastify, { type FastifyInstance, type FastifyReply, type FastifyRequest } from 'fastify';
@@ -7,6 +6,7 @@ import { jsonSchemaTransform, serializerCompiler } from 'fastify-type-provider-z
 import type { z } from 'zod';
 import type { Config } from '../config';
 import { asApiError, invalidInput } from './errors';
+import { securityHeaders } from './security-headers';
 
 const BODY_LIMIT = 1024 * 1024;
 const CALLS_PER_MINUTE = { player: 6000, address: 30_000 };
@@ -53,24 +53,7 @@ export async function createFastify(config: Config): Promise<FastifyInstance> {
   app.setErrorHandler(sendError);
   acceptEmptyJson(app);
 
-  const secure = config.publicUrl?.startsWith('https:') ?? false;
-  await app.register(helmet, {
-    strictTransportSecurity: secure,
-    crossOriginResourcePolicy: { policy: 'cross-origin' },
-    crossOriginOpenerPolicy: secure,
-    originAgentCluster: false,
-    contentSecurityPolicy: {
-      directives: {
-        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
-        styleSrc: ["'self'", "'unsafe-inline'"],
-        fontSrc: ["'self'", 'data:'],
-        imgSrc: ["'self'", 'data:', 'blob:'],
-        mediaSrc: ["'self'", 'blob:'],
-        connectSrc: ["'self'", 'data:', 'blob:'],
-        upgradeInsecureRequests: secure ? [] : null,
-      },
-    },
-  });
+  app.addHook('onRequest', securityHeaders(config));
   // Calls carry a bearer token and no cookie, so another origin gains nothing by making them.
   await app.register(cors, { methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 86_400 });
   await app.register(rateLimit, {

@@ -22,15 +22,16 @@ export type Realtime = {
 };
 
 export function createRealtime(parts: { io: Server; clustered: boolean; bus: Bus; access: Access; log: FastifyBaseLogger }): Realtime {
-  const { io, clustered } = parts;
+  const { io, bus, clustered } = parts;
   const audienceListeners: ((matchId: string) => void)[] = [];
   acceptSockets({ ...parts, audienceChanged: (matchId) => audienceListeners.forEach((listener) => listener(matchId)) });
 
   function emit<Name extends ServerEventName>(rooms: string[], name: Name, payload: Payload<Name>): void {
     const schema: z.ZodType = serverEvents[name];
     // With no room at all, Socket.IO would send to everyone.
-    if (rooms.length > 0) io.to(rooms).emit<string>(name, schema.encode(payload));
+    if (rooms.length > 0) bus.publish('emit', { rooms, name, payload: schema.encode(payload) });
   }
+  bus.on('emit', ({ rooms, name, payload }) => io.local.to(rooms).emit(name, payload));
 
   const sizeOf = (room: string): number => io.of('/').adapter.rooms.get(room)?.size ?? 0;
   const watchingHere = (matchId: string): number => sizeOf(matchRoom(matchId)) - sizeOf(playersRoom(matchId));

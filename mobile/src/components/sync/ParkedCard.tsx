@@ -23,9 +23,13 @@ export function ParkedCard({ matchId, parked }: { matchId: string; parked: Parke
   return (
     <Card>
       <Column gap="xs">
-        <Text variant="strong">{what === 'taps' ? t('parked.taps', { count: taps.length }) : t(`parked.${what}`)}</Text>
+        <Text variant="strong">
+          {what === 'taps' || (code === 'match_deleted' && taps.length > 0)
+            ? t('parked.taps', { count: taps.length })
+            : t(`parked.${what}`)}
+        </Text>
         <Text variant="caption">{reason ? t(`reason.${reason}`) : errorText({ code, message: t('reason.other') })}</Text>
-        {score && <Text tabular>{t('parked.score', { score: scoreLine(score) })}</Text>}
+        {score && <Text>{t('parked.score', { score: scoreLine(score) })}</Text>}
         {!!note && <Text selectable>{note}</Text>}
       </Column>
       {step === 'confirming' ? (

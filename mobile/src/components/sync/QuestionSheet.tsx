@@ -2,9 +2,10 @@ import type { Match } from '@padel/contract';
 import type { Answer, Question } from '@padel/sync';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { scoreLine, teamName } from '@/components/scoring/format';
+import { teamName } from '@/components/scoring/format';
 import { Button, Row, Rows, Sheet, Text } from '@/components/ui';
 import { useDates } from '@/lib/dates';
+import { ScoreText } from './ScoreText';
 
 type Props = { match: Match; question: Question; onAnswer: (answer: Answer) => void; onClose: () => void };
 
@@ -39,8 +40,8 @@ export function QuestionSheet({ match, question, onAnswer, onClose }: Props): Re
           {t(`offer.${from}`, { what, time: dates.time(tap.createdAt) })}
         </Text>
         <Rows>
-          <Row label={t('offer.now')} value={scoreLine(scores.keep)} />
-          <Row label={t('offer.withIt')} value={scoreLine(scores.after)} />
+          <Row label={t('offer.now')} detail={<ScoreText score={scores.keep} />} />
+          <Row label={t('offer.withIt')} detail={<ScoreText score={scores.after} />} />
         </Rows>
       </Sheet>
     );
@@ -57,11 +58,7 @@ export function QuestionSheet({ match, question, onAnswer, onClose }: Props): Re
             key={answer}
             icon={ICONS[answer]}
             label={answer === 'keep' ? t('ask.keep') : t(`ask.${from}.${answer}`)}
-            detail={
-              <Text variant="section" color="green" tabular>
-                {scoreLine(scores[answer])}
-              </Text>
-            }
+            detail={<ScoreText score={scores[answer]} />}
             disabled={deaf}
             onPress={() => onAnswer(answer)}
           />

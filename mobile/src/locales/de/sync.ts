@@ -57,7 +57,7 @@ export default {
   repeat: {
     watch: 'Schon auf der Uhr gezählt. Noch einen Punkt?',
     device: 'Schon auf einem anderen Gerät gezählt. Noch einen Punkt?',
-    message: '{{team}} haben gerade einen Punkt bekommen. Es steht {{score}}.',
+    message: '{{team}} haben gerade einen Punkt bekommen.',
     same: 'Derselbe Punkt',
     add: 'Noch einen',
   },

@@ -54,7 +54,7 @@ export default {
   repeat: {
     watch: 'Already counted on the watch. Add another?',
     device: 'Already counted on another device. Add another?',
-    message: '{{team}} just got a point. The score is {{score}}.',
+    message: '{{team}} just got a point.',
     same: 'Same point',
     add: 'Add another',
   },

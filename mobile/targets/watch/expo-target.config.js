@@ -14,5 +14,5 @@ module.exports = {
   icon: '../../assets/icon.png',
   frameworks: ['HealthKit'],
   entitlements: { 'com.apple.developer.healthkit': true },
-  colors: { court: '#0C6A57', ball: '#C6F24A', ink: '#15211C', gold: '#C29A3A' },
+  colors: { padelCourt: '#0C6A57', padelBall: '#C6F24A', padelInk: '#15211C', padelGold: '#C29A3A' },
 };

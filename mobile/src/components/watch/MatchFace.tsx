@@ -61,7 +61,7 @@ export function MatchFace({ matchId, setAside, onSetAsideSeen, onLeave }: Props)
   if (!isRunning(match) && !match.closedIdle) {
     return (
       <QuestionFace
-        title={verdict ?? scoringText('moment.unfinished')}
+        title={verdict ?? scoringText('viewer.abandoned')}
         detail={unsent ? t('notSent') : syncText('tag.synced')}
         actions={done}
       >

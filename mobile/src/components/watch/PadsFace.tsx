@@ -1,11 +1,12 @@
 import type { Match } from '@padel/contract';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { resultText } from '@/components/scoring/format';
 import { nameMoment } from '@/components/scoring/moment';
 import { Pads } from '@/components/scoring/Pads';
 import { Column, IconButton, Inline, Text, useDebounced } from '@/components/ui';
 import { haptics } from '@/lib/haptics';
+import { keepAwake } from '@/lib/keepAwake';
 import type { Outcome, ScorerView } from '@/store/scoring';
 
 /** A tap that is confirmed this quickly does not make the status flicker. */
@@ -21,6 +22,7 @@ export function PadsFace({ match, scorer, onEnd }: { match: Match; scorer: Score
   const delay =
     waiting > 0 ? syncText('tag.waiting', { count: waiting }) : syncText(connection === 'online' ? 'tag.sending' : 'tag.offline');
   const moment = nameMoment(match, t);
+  useEffect(() => keepAwake(), []);
 
   return (
     <Column grow gap="xs">

@@ -11,12 +11,12 @@ export function QuestionFace({ title, detail, children, actions }: Props): React
       <Text variant="strong" color="white" heading={1} center aria-live="polite">
         {title}
       </Text>
+      {children}
       {!!detail && (
         <Text variant="caption" color="onGreen" center>
           {detail}
         </Text>
       )}
-      {children}
       {actions.map((action, index) => (
         <Button key={action.label} {...action} small variant={index === 0 ? 'lime' : 'glass'} />
       ))}

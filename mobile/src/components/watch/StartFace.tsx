@@ -57,7 +57,7 @@ export function StartFace({ account, onOpen, onUnpaired }: Props): ReactElement 
       else toast(scoringText('setup.notStored'));
     };
     return (
-      <Choice key={index} verb={t('start')} players={players} detail={joinFacts(rulesText(rules, scoringText), sets)} onPress={start} />
+      <Choice key={index} verb={joinFacts(t('start'), sets)} players={players} detail={rulesText(rules, scoringText)} onPress={start} />
     );
   };
 

@@ -5,40 +5,39 @@ import { useTranslation } from 'react-i18next';
 import { playerName } from '@/components/scoring/format';
 import { Button, Column, Tag, Text } from '@/components/ui';
 import { formatChange, joinFacts } from '@/lib/format';
-import { useLevelRankingQuery } from '@/store/levels';
 import { useMe } from '@/store/session';
 
-type Seated = { name: string; userId?: string | null; level?: number | null; levelMatches?: number | null };
-type Props = { seats: BySlot<Seated | null | undefined>; format: Format };
+type Seated = { slot: Slot; name: string; userId?: string | null; level?: number | null; levelMatches?: number | null };
+type Props<Player extends Seated = Seated> = { players: readonly Player[]; format: Format };
 
-/** Null unless all four have an account. Seats may be remembered from the last match, so newer levels go first. */
-function useRatings(seats: Props['seats']): { ratings: BySlot<Rating> | null; mySlot?: Slot } {
+/** The ratings are null unless all four seats hold a player with an account. */
+function useRatings(players: readonly Seated[]): { ratings: BySlot<Rating> | null; mySlot?: Slot } {
   const me = useMe();
-  const latest = [me, ...(useLevelRankingQuery().data?.items ?? [])];
   const ratings = bySlot((slot) => {
-    const { level, levelMatches } = latest.find(({ id }) => id === seats[slot]?.userId) ?? seats[slot] ?? {};
+    const { level, levelMatches } = players.find((player) => player.slot === slot) ?? {};
     return { level: level ? Math.round(level * 100) : LEVEL.start, ratedMatches: levelMatches ?? 0 };
   });
-  return {
-    ratings: SLOTS.every((slot) => seats[slot]?.userId) ? ratings : null,
-    mySlot: SLOTS.find((slot) => seats[slot]?.userId === me.id),
-  };
+  const rated = players.filter(({ userId }) => userId).length === SLOTS.length;
+  return { ratings: rated ? ratings : null, mySlot: players.find(({ userId }) => userId === me.id)?.slot };
 }
 
-export function StakesTag({ seats, format }: Props): ReactElement {
+export function StakesTag({ players, format }: Props): ReactElement {
   const { t } = useTranslation('level');
-  const { ratings, mySlot } = useRatings(seats);
+  const { ratings, mySlot } = useRatings(players);
   if (!ratings) return <Tag tone="neutral" label={t('stakes.unrated')} />;
   if (!mySlot) return <Tag label={t('stakes.ratedForOthers')} />;
   const { win, loss } = levelStakes(ratings, mySlot, format);
   return <Tag label={t('stakes.rated', { win: formatChange(win / 100), loss: formatChange(loss / 100) })} />;
 }
 
-/** `onPair` gets the present slots in their new order: its first player moves to slot 1, and so on. */
-export function LevelStakes({ seats, format, onPair }: Props & { onPair: (order: Slot[]) => void }): ReactElement {
+/** Why the match is not rated, or the chances, with a button that reseats the four as the fairest teams. */
+export function LevelStakes<Player extends Seated>({
+  players,
+  format,
+  onChange,
+}: Props<Player> & { onChange: (players: Player[]) => void }): ReactElement {
   const { t } = useTranslation('level');
-  const { ratings, mySlot } = useRatings(seats);
-  const players = SLOTS.flatMap((slot) => (seats[slot] ? [{ ...seats[slot], slot }] : []));
+  const { ratings, mySlot } = useRatings(players);
   const namesOf = (slots: Slot[]): string[] => slots.map((slot) => playerName(players, slot));
 
   if (!ratings) {
@@ -56,10 +55,17 @@ export function LevelStakes({ seats, format, onPair }: Props & { onPair: (order:
   const { A, B } = fairest.pairing;
   const fairPercent = Math.round(fairest.chance * 100);
   const teams = { teamA: joinFacts(...namesOf(A)), teamB: joinFacts(...namesOf(B)) };
+  const reseated = players.map((player) => ({ ...player, slot: SLOTS[[...A, ...B].indexOf(player.slot)] ?? player.slot }));
   return (
     <Column gap="sm">
       <Text variant="caption">{`${chance} ${t('stakes.fairer', { ...teams, percent: fairPercent, rest: 100 - fairPercent })}`}</Text>
-      <Button small variant="outline" icon="swap-horizontal" label={t('stakes.even')} onPress={() => onPair([...A, ...B])} />
+      <Button
+        small
+        variant="outline"
+        icon="swap-horizontal"
+        label={t('stakes.even')}
+        onPress={() => onChange(reseated.sort((one, other) => one.slot - other.slot))}
+      />
     </Column>
   );
 }

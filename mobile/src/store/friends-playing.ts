@@ -27,7 +27,7 @@ export function useFriendsPlaying(watching: boolean): Match[] {
     socket.on('connect', () => {
       setDropped(false);
       void Promise.allSettled(followed.split(',').map((matchId) => socket.emitWithAck('match:join', { matchId }))).then(
-        () => socket.connected && refetch(),
+        () => void (socket.connected && refetch()),
       );
     });
     socket.on('connect_error', () => setDropped(true));

@@ -28,7 +28,6 @@ export const {
   useFriendSuggestionsQuery,
   useFriendCodeQuery,
   useFriendCodeOwnerQuery,
-  useLazyFriendCodeOwnerQuery,
   useBlockedPlayersInfiniteQuery,
   useSendFriendRequestMutation,
   useAcceptFriendRequestMutation,

@@ -2,12 +2,12 @@ import { z } from 'zod';
 import { done, id, linkReach, time } from './fields';
 import { match, matchPlayer, matchState } from './matches';
 import type { Routes } from './route';
-import { score, slot } from './score';
+import { matchRules, score, slot } from './score';
 
 const seatOfMatch = z.object({ id, slot: z.coerce.number<string>().pipe(slot) });
 
 /** No more than a live link shows, and who is asking. */
-const seatOffer = z.object({
+const seatOffer = matchRules.extend({
   slot,
   ownerName: z.string(),
   state: matchState,

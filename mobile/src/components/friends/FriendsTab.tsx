@@ -4,6 +4,7 @@ import { router, useIsFocused } from 'expo-router';
 import type { TFunction } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { resultText } from '@/components/scoring/format';
 import { EmptyState, List, SearchField, Tag } from '@/components/ui';
 import { useFriends } from '@/store/friends';
 import { useFriendsPlaying } from '@/store/friends-playing';
@@ -23,12 +24,11 @@ function headline({ played, wonWith, lostWith, wonAgainst, lostAgainst }: PlayRe
 }
 
 /** Sets and games from the friend's own side, or their points in an Americano. */
-function ownScore({ players, score }: Match, friendId: string, t: TFunction<'friends'>): string {
-  const slot = players.find(({ userId }) => userId === friendId)?.slot ?? 1;
-  const standing = score.americano?.standings.find((each) => each.slot === slot);
+function ownScore(match: Match, friendId: string, t: TFunction<'friends'>): string {
+  const slot = match.players.find(({ userId }) => userId === friendId)?.slot ?? 1;
+  const standing = match.score.americano?.standings.find((each) => each.slot === slot);
   if (standing) return t('playing.points', { count: standing.points });
-  const pairs = score.decided ? score.sets : [...score.sets, score.phase === 'matchTiebreak' ? score.points : score.games];
-  return pairs.map(([a, b]) => (teamOf(slot) === 'A' ? `${a}–${b}` : `${b}–${a}`)).join(' ');
+  return resultText(match, teamOf(slot));
 }
 
 export function FriendsTab({ onShowCode }: { onShowCode: () => void }): ReactElement {

@@ -2,16 +2,17 @@ import type { Match } from '@padel/contract';
 import { router, useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { scoreLine, teamName } from '@/components/sync/describe';
+import { scoreLine, teamInWords } from '@/components/scoring/format';
 import { AvatarGroup, Card, Column, Icon, Inline, Section, Tag, Text } from '@/components/ui';
 import { useFriends } from '@/store/friends';
 import { useFriendsPlaying } from '@/store/friends-playing';
 
 const SHOWN_ON_HOME = 3;
 
-export function LiveMatchCard({ match, faces }: { match: Match; faces: readonly string[] }): ReactElement {
+function LiveMatchCard({ match, faces }: { match: Match; faces: readonly string[] }): ReactElement {
   const { t } = useTranslation('friends');
-  const teams = t('playing.versus', { a: teamName(match, 'A'), b: teamName(match, 'B') });
+  const { t: scoring } = useTranslation('scoring');
+  const teams = t('playing.versus', { a: teamInWords(match, 'A', scoring), b: teamInWords(match, 'B', scoring) });
   const score = scoreLine(match.score);
   const people = match.players.filter(({ userId }) => userId && faces.includes(userId)).slice(0, 2);
   return (

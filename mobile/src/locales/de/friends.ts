@@ -112,8 +112,6 @@ export default {
     level: 'Level',
     rated_one: 'Gewertetes Match',
     rated_other: 'Gewertete Matches',
-    friends_one: 'Freund',
-    friends_other: 'Freunde',
     compare: 'Level vergleichen',
     mutual_one: '{{count}} gemeinsamer Freund',
     mutual_other: '{{count}} gemeinsame Freunde',
@@ -145,6 +143,7 @@ export default {
   },
   own: {
     edit: 'Profil bearbeiten',
+    editName: 'Dein Name',
     name: 'Name',
     nameInvalid: 'Gib einen Namen mit höchstens 40 Zeichen ein.',
     saved: 'Profil gespeichert',

@@ -110,8 +110,6 @@ export default {
     level: 'Level',
     rated_one: 'Rated match',
     rated_other: 'Rated matches',
-    friends_one: 'Friend',
-    friends_other: 'Friends',
     compare: 'Compare levels',
     mutual_one: '{{count}} mutual friend',
     mutual_other: '{{count}} mutual friends',
@@ -142,6 +140,7 @@ export default {
   },
   own: {
     edit: 'Edit profile',
+    editName: 'Your name',
     name: 'Name',
     nameInvalid: 'Enter a name of up to 40 characters.',
     saved: 'Profile saved',

@@ -1,1 +1,35 @@
-export default {};
+export default {
+  title: 'Notifications',
+  unread_one: 'Notifications, {{count}} unread',
+  unread_other: 'Notifications, {{count}} unread',
+  new: 'New',
+  open: 'Open',
+  readAll: 'Mark all as read',
+  emptyTitle: 'Nothing new',
+  emptyMessage: 'Results, friend requests and reminders land here.',
+  someone: 'Someone',
+  unknown: 'There’s news for you',
+  kind: {
+    finished: 'Your match result is in',
+    changed: '{{name}} changed your match’s result',
+    deleted: '{{name}} deleted a match you played in',
+    disputed: '{{name}} says they didn’t play in your match',
+    seat_claimed: '{{name}} joined your match',
+    mvp: '{{name}} picked you as MVP',
+    requested: '{{name}} sent you a friend request',
+    accepted: '{{name}} accepted your friend request',
+    starting: 'Your session starts in 30 minutes',
+    invited: '{{name}} invited you to a session',
+    moved: '{{name}} moved your session',
+    cancelled: '{{name}} cancelled your session',
+    matched: '{{name}} wants to play with you',
+  },
+  permission: {
+    unasked: 'Get reminders while you’re in another app.',
+    turnOn: 'Turn on',
+    refused:
+      'Notifications are turned off for this app. You still see them here while it’s open. Allow them in your device’s or browser’s settings.',
+    unsupported: 'This device shows notifications only inside the app.',
+    settings: 'Open settings',
+  },
+};

@@ -66,7 +66,7 @@ export function requestRoutes(parts: Parts): void {
     which: SQL | undefined,
     result: Friendship['state'] | null,
     act: (tx: Tx, request: Friendship) => Promise<void>,
-  ): Promise<object> {
+  ): Promise<Record<string, never>> {
     await transaction(async (tx) => {
       const [found] = await tx.select().from(friendships).where(which);
       if (found) await lockPair(tx, found.requesterId, found.addresseeId);

@@ -1,1 +1,0 @@
-export { scoreLine, teamName } from '@/components/scoring/format';

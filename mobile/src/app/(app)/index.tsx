@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { PlayingNow } from '@/components/friends/PlayingNow';
 import { HomeHeader } from '@/components/home/HomeHeader';
 import { HomeTiles } from '@/components/home/HomeTiles';
+import { HomeHero } from '@/components/scoring/HomeHero';
 import { SyncNotice } from '@/components/sync/SyncNotice';
 import { Screen } from '@/components/ui';
 import { useFriendRequestCount } from '@/store/friends';
@@ -10,6 +11,7 @@ export default function Home(): ReactElement {
   const friendRequests = useFriendRequestCount();
   return (
     <Screen header={<HomeHeader />}>
+      <HomeHero />
       <SyncNotice />
       <HomeTiles friendRequests={friendRequests} />
       <PlayingNow />

@@ -9,4 +9,7 @@ config.resolver.resolveRequest = (context, name, platform) =>
 // A module runs when it is first used, so a screen pays only for the parts of the kit that it draws.
 config.transformer.getTransformOptions = async () => ({ transform: { experimentalImportSupport: true, inlineRequires: true } });
 
+// The web build serves the QR reader itself, which would otherwise come from a CDN.
+config.resolver.assetExts.push('wasm');
+
 module.exports = config;

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { PlayingNow } from '@/components/friends/PlayingNow';
+import { LastMatch } from '@/components/history/LastMatch';
 import { HomeHeader } from '@/components/home/HomeHeader';
 import { HomeTiles } from '@/components/home/HomeTiles';
 import { HomeHero } from '@/components/scoring/HomeHero';
@@ -14,6 +15,7 @@ export default function Home(): ReactElement {
       <HomeHero />
       <SyncNotice />
       <HomeTiles friendRequests={friendRequests} />
+      <LastMatch />
       <PlayingNow />
     </Screen>
   );

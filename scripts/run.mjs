@@ -1,5 +1,5 @@
 // Behind the npm commands. Each one first installs and builds what it needs, so it works on a fresh clone.
-import { join } from 'node:path';
+import { join, relative } from 'node:path';
 import { buildServer, buildWeb, install } from './build.mjs';
 import { announce, ROOT, run } from './shell.mjs';
 
@@ -16,6 +16,7 @@ const server = (command) => run('node', [join(ROOT, 'dist/server/main.js'), comm
 
 const commands = {
   build,
+  prepare: build,
   start: () => build().then(() => server('serve')),
   demo: () => build().then(() => server('demo')),
   import: () => buildServer().then(() => server('import')),
@@ -40,6 +41,10 @@ const commands = {
     await run('jest', [], { cwd: MOBILE });
   },
 };
+
+// npm also runs `prepare` after a plain install in a checkout, where each command builds what it needs by itself.
+const isPlainInstall = ['ci', 'install'].includes(process.env.npm_command) && !relative(ROOT, process.env.INIT_CWD ?? ROOT);
+if (name === 'prepare' && isPlainInstall) process.exit(0);
 
 await install();
 await commands[name]();

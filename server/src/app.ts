@@ -1,4 +1,5 @@
 import { createAccess } from './access';
+import { writeBackup } from './backup/write';
 import type { Clock } from './clock';
 import type { Config } from './config';
 import type { Core } from './core';
@@ -50,6 +51,7 @@ export async function buildServer({ config, database, mailer, clock }: ServerPar
     site: createSite(config, app.server),
     hint: (check) => void hintChecks.push(check),
   };
+  core.operator.define('backup', ({ file = '' }, report) => writeBackup(core, file, report));
   const features = addFeatures(core);
   await serveWebApp(app, WEB_FOLDER);
   await app.ready();

@@ -1,4 +1,5 @@
 import { Command } from 'commander';
+import { backupCommand, restoreCommand } from './commands/backup';
 import { demo } from './commands/demo';
 import { feedCommand } from './commands/feed';
 import { importCommand } from './commands/import';
@@ -24,7 +25,7 @@ program
   .command('demo')
   .description('serve a made-up club from memory')
   .action(() => demo(process.env));
-program.addCommand(importCommand);
+program.addCommand(backupCommand).addCommand(restoreCommand).addCommand(importCommand);
 program.addCommand(feedCommand);
 
 await program.parseAsync().catch((error: Error) => {

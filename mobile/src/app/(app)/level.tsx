@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChartCard } from '@/components/level/ChartCard';
@@ -16,6 +16,7 @@ const EXPLANATION = ['scale', 'chance', 'step', 'order'] as const;
 
 export default function Level(): ReactElement {
   const { t } = useTranslation('level');
+  const { compare } = useLocalSearchParams<{ compare?: string }>();
   const dispatch = useAppDispatch();
   const me = useMe();
   const { data: overview } = useLevelQuery();
@@ -34,8 +35,8 @@ export default function Level(): ReactElement {
     >
       {pending > 0 && <Notice icon="time-outline" text={t('pendingNotice', { count: pending })} />}
       {overview?.updating && <Notice icon="time-outline" text={t('updatingNotice')} />}
-      {hasPlayed ? (
-        <ChartCard />
+      {hasPlayed || compare ? (
+        <ChartCard key={compare} friendId={compare} />
       ) : (
         <Card>
           <EmptyState icon="trending-up" title={t('empty.title')} message={t('empty.message')} action={start} />

@@ -2,11 +2,11 @@ import type { LevelChart, LevelRange } from '@padel/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { PlayerPicker, type PickedPlayer } from '@/components/friends/PlayerPicker';
+import { PlayerPicker } from '@/components/friends/PlayerPicker';
 import { Button, Card, ErrorNotice, Inline, QueryView, Segmented, Tag, Text, Touchable, type QueryState } from '@/components/ui';
 import { firstName } from '@/lib/format';
 import { isGone } from '@/lib/http';
-import { useLevelChartQuery } from '@/store/levels';
+import { useLevelChartQuery, useLevelRankingQuery } from '@/store/levels';
 import { useMe } from '@/store/session';
 import { sizes, spacing } from '@/theme';
 import { Curves, FRIEND_LINES } from './Curves';
@@ -18,20 +18,21 @@ function useChart(userId: string | undefined, range: LevelRange): QueryState<Lev
   return useLevelChartQuery({ params: { id: userId ?? '' }, query: { range } }, { skip: !userId });
 }
 
-export function ChartCard(): ReactElement {
+/** `friendId` is laid over the player's curve from the start. */
+export function ChartCard({ friendId }: { friendId?: string }): ReactElement {
   const { t } = useTranslation(['level', 'common']);
   const me = useMe();
   const [range, setRange] = useState<LevelRange>('all');
   const [selectedId, setSelectedId] = useState<string>();
   const [picking, setPicking] = useState(false);
   // One place for each line, so that a friend keeps their colour when another is removed.
-  const [compared, setCompared] = useState<(PickedPlayer | null)[]>(FRIEND_LINES.map(() => null));
+  const [compared, setCompared] = useState(FRIEND_LINES.map((_, index) => (index === 0 ? friendId : undefined)));
+  const everyone = useLevelRankingQuery().data?.items;
   const mine = useChart(me.id, range);
-  const theirs = [useChart(compared[0]?.userId, range), useChart(compared[1]?.userId, range), useChart(compared[2]?.userId, range)];
-  const failed = theirs.find(({ error, currentData }) => error && !currentData);
-  const free = compared.indexOf(null);
-  const place = (index: number, player: PickedPlayer | null): void =>
-    setCompared(compared.map((held, at) => (at === index ? player : held)));
+  const theirs = [useChart(compared[0], range), useChart(compared[1], range), useChart(compared[2], range)];
+  const failed = theirs.find(({ error, currentData }, index) => compared[index] && error && !currentData);
+  const free = compared.indexOf(undefined);
+  const place = (index: number, userId?: string): void => setCompared(compared.map((held, at) => (at === index ? userId : held)));
 
   const draw = (chart: LevelChart): ReactElement => {
     const { points } = chart;
@@ -70,10 +71,10 @@ export function ChartCard(): ReactElement {
       <Inline wrap style={styles.legend}>
         <Tag label={t('common:you')} />
         {FRIEND_LINES.map(({ tone }, index) => {
-          const name = compared[index]?.name;
-          if (!name) return null;
+          if (!compared[index]) return null;
+          const name = everyone?.find(({ id }) => id === compared[index])?.displayName ?? t('chart.friend');
           return (
-            <Touchable key={tone} label={t('chart.stopComparing', { name })} onPress={() => place(index, null)} style={styles.friend}>
+            <Touchable key={tone} label={t('chart.stopComparing', { name })} onPress={() => place(index)} style={styles.friend}>
               <Tag tone={tone} label={`${firstName(name)} ×`} />
             </Touchable>
           );
@@ -87,8 +88,8 @@ export function ChartCard(): ReactElement {
         guests={false}
         offerMe={false}
         title={t('chart.compareTitle')}
-        taken={compared.map((friend) => friend?.userId)}
-        onPick={(friend) => place(free, friend)}
+        taken={compared}
+        onPick={(friend) => place(free, friend.userId)}
         onClose={() => setPicking(false)}
       />
     </Card>

@@ -57,6 +57,7 @@ export default {
     later: 'Späteres Match',
     open: 'Match öffnen',
     against: 'gegen {{names}}',
+    friend: 'Freund',
     compare: 'Vergleichen',
     compareTitle: 'Vergleichen mit',
     stopComparing: 'Vergleich mit {{name}} beenden',

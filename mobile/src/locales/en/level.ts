@@ -55,6 +55,7 @@ export default {
     later: 'Later match',
     open: 'Open match',
     against: 'vs {{names}}',
+    friend: 'Friend',
     compare: 'Compare',
     compareTitle: 'Compare with',
     stopComparing: 'Stop comparing with {{name}}',

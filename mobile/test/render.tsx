@@ -60,7 +60,7 @@ export async function renderScreen(element, { replies = {}, params = {}, user = 
   jest.mocked(useLocalSearchParams).mockReturnValue(params);
   if (user) await store.dispatch(startSession({ token: 'test-token', user }));
   const view = render(element, { wrapper: Providers });
-  await act(() => Promise.all(store.dispatch(api.util.getRunningQueriesThunk())));
+  await act(() => Promise.all(store.dispatch(api.util.getRunningQueriesThunk())).then(() => new Promise(requestAnimationFrame)));
   return { ...view, calls, store };
 }
 

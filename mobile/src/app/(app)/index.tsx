@@ -3,6 +3,8 @@ import { PlayingNow } from '@/components/friends/PlayingNow';
 import { LastMatch } from '@/components/history/LastMatch';
 import { HomeHeader } from '@/components/home/HomeHeader';
 import { HomeTiles } from '@/components/home/HomeTiles';
+import { LevelCard } from '@/components/level/LevelCard';
+import { InboxButton } from '@/components/notifications/InboxButton';
 import { HomeHero } from '@/components/scoring/HomeHero';
 import { SyncNotice } from '@/components/sync/SyncNotice';
 import { Screen } from '@/components/ui';
@@ -11,10 +13,17 @@ import { useFriendRequestCount } from '@/store/friends';
 export default function Home(): ReactElement {
   const friendRequests = useFriendRequestCount();
   return (
-    <Screen header={<HomeHeader />}>
+    <Screen
+      header={
+        <HomeHeader>
+          <InboxButton />
+        </HomeHeader>
+      }
+    >
       <HomeHero />
       <SyncNotice />
       <HomeTiles friendRequests={friendRequests} />
+      <LevelCard />
       <LastMatch />
       <PlayingNow />
     </Screen>

@@ -1,9 +1,15 @@
 import type { ReactElement } from 'react';
+import { NotificationRunner } from '@/components/notifications/NotificationRunner';
 import { SyncRunner } from '@/components/sync/SyncRunner';
 import { useMeQuery } from '@/store/session';
 
 /** What runs on every screen while a player is signed in. */
 export function Background(): ReactElement {
   useMeQuery();
-  return <SyncRunner />;
+  return (
+    <>
+      <SyncRunner />
+      <NotificationRunner />
+    </>
+  );
 }

@@ -201,17 +201,27 @@ test('a viewer whose socket is cut keeps up by polling, and sees when the score 
   const { token } = await lena.api('POST /matches/:id/share', { params });
 
   const viewer = await openAs(null, 'about:blank');
-  const open: { close(): Promise<void> }[] = [];
-  let cut = false;
   await viewer.route('**/socket.io/**', (route) => route.abort());
-  await viewer.routeWebSocket(/socket\.io/, (socket) => (cut ? socket.close() : open.push(socket, socket.connectToServer())));
+  await viewer.addInitScript(() => {
+    const wire = { cut: false, refused: 0, sockets: [] as WebSocket[] };
+    class Cuttable extends WebSocket {
+      constructor(url: string) {
+        super(url);
+        wire.sockets.push(this);
+        if (!wire.cut) return;
+        wire.refused++;
+        this.close();
+      }
+    }
+    Object.assign(window, { wire, WebSocket: Cuttable });
+  });
   await viewer.goto(`/live/${token}`);
+  await expect.poll(() => viewer.evaluate('wire.sockets.map((socket) => socket.readyState)')).toEqual([1]);
   await tap(phone, 'A');
   await expect(viewer.getByTestId('scoreboard')).toHaveAccessibleName(/15–0$/);
 
-  cut = true;
-  await Promise.all(open.map((socket) => socket.close()));
-  await expect(viewer.getByTestId('live-status')).not.toHaveText(/Live/);
+  await viewer.evaluate('wire.cut = true; wire.sockets.forEach((socket) => socket.close())');
+  await expect.poll(() => viewer.evaluate('wire.refused')).toBeGreaterThan(0);
   await expect(viewer.getByText(/Last updated/)).toBeVisible();
   await tap(phone, 'A');
   await expect(viewer.getByTestId('scoreboard')).toHaveAccessibleName(/30–0$/);

@@ -208,7 +208,8 @@ describe('two devices', () => {
     ['mine', 'ABBUUAAA'],
     ['after', 'ABBAAA'],
   ])('a disagreement outlasts a kill, and "%s" settles it', async (answer, log) => {
-    let { phone, other } = await twoDevices();
+    const { phone: first, other } = await twoDevices();
+    let phone = first;
     await phone.play('A');
     await other.refresh();
     phone.device.offline = true;

@@ -85,7 +85,9 @@ export async function readCsv<Row extends z.ZodObject>(content: string, format: 
       return refuse(`more cells than the header has. Put quotes around a value that holds "${delimiter}"`);
     const cells = Object.fromEntries(columns.flatMap((name, place) => (name && values[place] ? [[name, values[place]]] : [])));
     const { data, error } = format.row.safeParse(cells);
-    return error ? refuse(error.issues.map((issue) => describeIssue(issue, cells)).join('; ')) : result.rows.push({ ...data, line });
+    return error
+      ? refuse(error.issues.map((issue) => describeIssue(issue, cells)).join('; '))
+      : result.rows.push(Object.assign(data, { line }));
   }
 
   await new Promise((complete, error) =>

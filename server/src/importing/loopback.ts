@@ -19,7 +19,7 @@ export type LoopbackSource = {
 /** Stands in for an outside source in tests. */
 export async function startLoopbackSource(): Promise<LoopbackSource> {
   const requests: SourceRequest[] = [];
-  let replyTo = (_request: SourceRequest): SourceReply => ({ status: 404 });
+  let replyTo: (request: SourceRequest) => SourceReply = () => ({ status: 404 });
   const server = createServer(async (incoming, response) => {
     const request = {
       path: incoming.url ?? '/',

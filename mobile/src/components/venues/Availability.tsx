@@ -17,7 +17,7 @@ function SlotTile({ slot, timeZone }: { slot: CourtSlot; timeZone: string }): Re
   const clock = (at: string): string => format(at, { timeStyle: 'short', timeZone });
   return (
     <View accessible role="listitem" style={[styles.tile, grounds[ground]]}>
-      <Text variant="label" color={text} tabular center>
+      <Text variant="label" color={text} center>
         {clock(slot.start)}–{clock(slot.end)}
       </Text>
       <Text variant="caption" color={text} center>

@@ -9,7 +9,7 @@ export type Filters = { radiusKm: number; indoor: boolean; favorite: boolean; fr
 export const MAX_RADIUS_KM = 50;
 export const NO_FILTERS: Filters = { radiusKm: 10, indoor: false, favorite: false, free: false };
 
-const USUAL_RADII = [2, 5, 10, 25, MAX_RADIUS_KM];
+const USUAL_RADII = [5, 10, 25, MAX_RADIUS_KM];
 
 type Props = { area: SearchArea; filters: Filters; onChange: (filters: Filters) => void };
 

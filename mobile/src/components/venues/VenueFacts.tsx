@@ -47,4 +47,4 @@ export function VenueFacts({ venue }: { venue: VenueDetail }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ court: { aspectRatio: 2.6 }, tiles: { alignItems: 'stretch' } });
+const styles = StyleSheet.create({ court: { minHeight: 136 }, tiles: { alignItems: 'stretch' } });

@@ -48,10 +48,11 @@ export async function importVenueCsv(core: Core, text: string, report: Report): 
   // Rows for the same club, such as one per court's calendar, make one venue.
   const drafts = new Map<string, Draft>();
   const feeds: { venueId: string; url: string }[] = [];
-  await inBatches(table.rows.splice(0), 1000, (rows) => {
-    for (const { line: _line, venueId, feedUrl, ...facts } of rows) {
+  await inBatches(table.rows, 1000, (rows) => {
+    for (const facts of rows) {
+      const { venueId, feedUrl } = facts;
       const id = venueId ?? `csv-${hash('sha256', `${fold(facts.name)} ${facts.lat.toFixed(4)} ${facts.lng.toFixed(4)}`).slice(0, 16)}`;
-      drafts.set(id, { ...drafts.get(id), ...facts, id, source: 'csv' });
+      drafts.set(id, Object.assign(drafts.get(id) ?? facts, facts, { id, source: 'csv' as const }));
       if (feedUrl) feeds.push({ venueId: id, url: feedUrl });
     }
   });

@@ -5,7 +5,7 @@ import { queryRows, type Db } from '../../db/database';
 import { venues } from '../../db/schema';
 import { inBatches } from '../../importing/batches';
 import { fold } from '../../importing/text';
-import { inBox, reachOf, SAME_SITE_KM } from './geography';
+import { boxAround, inBox, SAME_SITE_KM } from './geography';
 
 type Facts = Omit<typeof venues.$inferInsert, 'search'>;
 
@@ -26,15 +26,12 @@ const COMMON_WORDS = /^(padel|tennis|club|sports?|cent(er|re|ro)|arena|indoor|th
 
 /** The venues that have one of a draft's ids or lie near it. `place` is the draft's index. */
 function knownAround(db: Db, drafts: Draft[]): Promise<Known[]> {
-  const wanted = drafts.map(({ id, otherIds = [], lat, lng }, place) => {
-    const reach = reachOf({ lat, lng }, SAME_SITE_KM);
-    return { place, ids: [id, ...otherIds], lat, lng, north: reach.lat, east: reach.lng };
-  });
-  const near = inBox({ lat: sql`draft.lat`, lng: sql`draft.lng` }, { lat: sql`draft.north`, lng: sql`draft.east` });
+  const wanted = drafts.map((draft, place) => ({ place, ids: [draft.id, ...(draft.otherIds ?? [])], ...boxAround(draft, SAME_SITE_KM) }));
+  const near = inBox({ south: sql`south`, north: sql`north`, west: sql`west`, east: sql`east` });
   return queryRows<Known>(
     db,
     sql`select place, known.* from json_to_recordset(${JSON.stringify(wanted)}::text::json)
-          as draft(place int, ids text[], lat float8, lng float8, north float8, east float8),
+          as draft(place int, ids text[], south float8, north float8, west float8, east float8),
         lateral ((select id, name, lat, lng, source, address from venues where id = any(draft.ids))
           union all (select id, name, lat, lng, source, address from venues where ${near} limit 50)) as known`,
   );

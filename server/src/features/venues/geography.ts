@@ -8,19 +8,20 @@ export const SAME_SITE_KM = 0.15;
 const EARTH_RADIUS_KM = 6371;
 const DEGREES = 180 / Math.PI;
 
-/** How far north and east a circle reaches, in degrees. One that holds a pole reaches every longitude. */
-export function reachOf({ lat }: Position, km: number): Position {
+export type Box<Edge = number> = Record<'south' | 'north' | 'west' | 'east', Edge>;
+
+/** The box around a circle. One that holds a pole or crosses the date line takes in every longitude. */
+export function boxAround({ lat, lng }: Position, km: number): Box {
   const angle = (km * 1.001) / EARTH_RADIUS_KM;
   const sine = Math.sin(angle) / Math.cos(lat / DEGREES);
-  return { lat: angle * DEGREES, lng: sine < 1 ? Math.asin(sine) * DEGREES : 180 };
+  const sideways = sine < 1 ? Math.asin(sine) * DEGREES : Infinity;
+  const [west, east] = Math.abs(lng) + sideways < 180 ? [lng - sideways, lng + sideways] : [-180, 180];
+  return { south: lat - angle * DEGREES, north: lat + angle * DEGREES, west, east };
 }
 
-type SqlPosition = Record<keyof Position, SQL | number>;
-
-/** The part of a radius search that the index answers. It wraps around the date line. */
-export function inBox(centre: SqlPosition, reach: SqlPosition): SQL {
-  return sql`${venues.lat} between ${centre.lat}::float8 - ${reach.lat} and ${centre.lat}::float8 + ${reach.lat}
-    and 180 - abs(180 - abs(${venues.lng} - ${centre.lng})) <= ${reach.lng}`;
+/** The part of a radius search that the index answers. */
+export function inBox({ south, north, west, east }: Box<SQL | number>): SQL {
+  return sql`${venues.lat} between ${south} and ${north} and ${venues.lng} between ${west} and ${east}`;
 }
 
 /** `distanceKm` of the rules, for the database to sort by. */

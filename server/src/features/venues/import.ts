@@ -30,7 +30,11 @@ export function addVenueImport(core: Core, feedJob: Job): void {
       running = false;
     }
     // Whether a name is looked up by trigram or in order depends on how common it is.
-    await db.execute(sql`analyze venues (search, lat, indoor)`);
+    await core.transaction(async (tx) => {
+      // A small sample keeps the pause short.
+      await tx.execute(sql`set local default_statistics_target = 30`);
+      await tx.execute(sql`analyze venues`);
+    });
     report(`The directory holds ${counted(await db.$count(venues), 'venue')}.`);
   });
 

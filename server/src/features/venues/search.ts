@@ -6,7 +6,7 @@ import type { Db } from '../../db/database';
 import { addedVenues, favorites, matches, matchPlayers, venues } from '../../db/schema';
 import { PAGE_LIMIT, pageOf, readCursor, type Page } from '../../http/paging';
 import { fold } from '../../importing/text';
-import { distanceFrom, inBox, reachOf } from './geography';
+import { boxAround, distanceFrom, inBox } from './geography';
 import { firstFreeSlots, venuesWithFreeSlot, type FreeSlot } from './slots';
 
 export type StoredVenue = typeof venues.$inferSelect & { favorite: boolean };
@@ -69,7 +69,7 @@ export async function searchVenues(
     query.mine ? among(knownTo(userId)) : undefined,
     query.free ? among(venuesWithFreeSlot(now)) : undefined,
   );
-  const nearby = centre && sql`(${inBox(centre, reachOf(centre, radiusKm))} and ${distanceFrom(centre)} <= ${radiusKm})`;
+  const nearby = centre && sql`(${inBox(boxAround(centre, radiusKm))} and ${distanceFrom(centre)} <= ${radiusKm})`;
 
   let near: Found[] = [];
   if (centre && lastDistance !== null) {

@@ -7,6 +7,7 @@ const candidates = (process.env.PATH ?? '').split(delimiter).flatMap((folder) =>
 
 export default defineConfig({
   testDir: 'e2e',
+  testIgnore: process.env.TEST_DATABASE_URL ? [] : ['*.postgres.spec.ts'],
   timeout: 90_000,
   expect: { timeout: 15_000 },
   forbidOnly: !!process.env.CI,

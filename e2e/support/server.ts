@@ -24,10 +24,10 @@ export async function freePort() {
 
 export type TestServer = Awaited<ReturnType<typeof startServer>>;
 
-type Options = { command?: string; env?: Record<string, string>; dataDir?: string };
+type Options = { command?: string; env?: Record<string, string>; dataDir?: string; before?: string[] };
 
-/** The built server in a process of its own. A `dataDir` that the caller gives is left in place. */
-export async function startServer({ command = 'serve', env = {}, dataDir: givenDir }: Options = {}) {
+/** The built server in a process of its own. A `dataDir` that the caller gives is left in place; `before` is a command to run first. */
+export async function startServer({ command = 'serve', env = {}, dataDir: givenDir, before }: Options = {}) {
   const port = await freePort();
   const dataDir = givenDir ?? (await mkdtemp(join(tmpdir(), 'padel-e2e-')));
   const launch = (args: string[]) =>
@@ -63,8 +63,20 @@ export async function startServer({ command = 'serve', env = {}, dataDir: givenD
       .filter((line) => line.includes(` ${email}`))
       .flatMap((line) => line.match(/\d{8}$/) ?? []);
 
+  /** Runs another command, such as `import`, on this server's data. */
+  async function run(...args: string[]) {
+    const other = launch(args);
+    let printed = '';
+    for (const stream of [other.stdout, other.stderr]) stream.on('data', (chunk) => (printed += chunk));
+    const [status] = await once(other, 'close');
+    expect(status, printed).toBe(0);
+    return printed;
+  }
+
+  if (before) await run(...before);
   await start();
   return {
+    run,
     url: `http://localhost:${port}`,
     port,
     dataDir,
@@ -80,16 +92,6 @@ export async function startServer({ command = 'serve', env = {}, dataDir: givenD
       await ask();
       await expect.poll(() => codesFor(email).length, { intervals: [10, 50, 100] }).toBeGreaterThan(before);
       return codesFor(email).at(-1)!;
-    },
-
-    /** Runs another command, such as `import`, on this server's data. */
-    async run(...args: string[]) {
-      const other = launch(args);
-      let printed = '';
-      for (const stream of [other.stdout, other.stderr]) stream.on('data', (chunk) => (printed += chunk));
-      const [status] = await once(other, 'close');
-      expect(status, printed).toBe(0);
-      return printed;
     },
 
     async close() {

@@ -30,7 +30,7 @@ async function linkMedia(from: string, to: string): Promise<void> {
     const source = join(entry.parentPath, entry.name);
     const target = join(to, relative(from, source));
     await mkdir(dirname(target), { recursive: true });
-    await link(source, target).catch(() => existsSync(source) && cp(source, target));
+    await link(source, target).catch(() => (existsSync(source) ? cp(source, target) : undefined));
   }
 }
 

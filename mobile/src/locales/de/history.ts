@@ -20,7 +20,6 @@ export default {
   round: 'Runde {{number}}',
   matchTiebreak: 'Match-Tiebreak',
   tiebreak: 'Tiebreak',
-  venue: 'Anlage',
   filter: {
     search: 'Deine Notizen durchsuchen',
     label: 'Filter',
@@ -45,10 +44,11 @@ export default {
     guest: 'Gast',
     noChoices: 'Noch nichts zur Auswahl.',
     clear: 'Filter löschen',
+    reset: 'Löschen',
     none: 'Kein Match passt',
     noneHint: 'Versuch es mit weniger Filtern oder anderen Wörtern.',
   },
-  totals: { matches: 'Matches', record: 'Bilanz', winRate: 'Quote', level: 'Level' },
+  totals: { matches_one: 'Match', matches_other: 'Matches', level: 'Level' },
   export: {
     title: 'Meine Matches exportieren',
     subtitle: 'Jedes Match, mit deinen Notizen und Leveländerungen',
@@ -60,7 +60,6 @@ export default {
   kept: {
     title: 'Notizen aus gelöschten Matches',
     remove: 'Deine Notiz vom {{date}} entfernen',
-    confirm: 'Diese Notiz entfernen?',
   },
   summary: {
     title: 'Zusammenfassung',
@@ -82,7 +81,6 @@ export default {
     saved: 'Gespeichert',
     details: 'Match',
     edit: 'Match bearbeiten',
-    standings: 'Tabelle',
     rounds: 'Runden',
   },
   stats: {
@@ -111,6 +109,7 @@ export default {
   remove: {
     action: 'Match löschen',
     title: 'Dieses Match löschen?',
+    confirm: 'Löschen',
     rated: 'Die Level werden neu berechnet: für alle vier und für alle, mit denen sie seither gespielt haben.',
     everyone: 'Es verschwindet endgültig aus jedem Verlauf, und die anderen erfahren davon.',
     done: 'Match gelöscht',
@@ -130,17 +129,12 @@ export default {
     score: 'Ergebnis',
     tiebreakPoints: 'Tiebreak-Punkte, optional',
     figure: '{{part}}, {{names}}',
-    tiebreakFigure: '{{part}} Tiebreak, {{names}}',
-    teamA: 'Team A',
-    teamB: 'Team B',
     ended: 'Ende',
-    playersMissing: 'Besetze alle vier Plätze.',
     saveResult: 'Ergebnis speichern',
     saveChanges: 'Änderungen speichern',
-    retyped: 'Mit anderen Regeln gilt das Ergebnis als eingetragen, und die Punktestatistik entfällt.',
-    recomputes:
-      'Änderst du Spieler, Ergebnis oder Datum, werden die Level neu berechnet. Ein geänderter Satz verliert seine Punktestatistik, ebenso die Sätze danach.',
-    ownerOnly: 'Nur wer ein Match gestartet hat, kann es bearbeiten.',
+    retyped: 'Ein Satz, den du änderst, verliert seine Punktestatistik, ebenso die Sätze danach. Mit anderen Regeln gilt das für alle.',
+    checkScore: 'Prüf das Ergebnis oben.',
+    recomputes: 'Änderst du Spieler, Ergebnis oder Datum, werden die Level neu berechnet, und die anderen erfahren davon.',
     reload: 'Neu laden',
     discardTitle: 'Änderungen verwerfen?',
     discard: 'Verwerfen',

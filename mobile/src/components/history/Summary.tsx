@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PlayedWith } from '@/components/friends/PlayedWith';
 import { SeatInvites } from '@/components/friends/SeatInvites';
+import { LevelChange } from '@/components/level/LevelChange';
 import { teamName } from '@/components/scoring/format';
 import { Standings } from '@/components/scoring/Standings';
 import { SyncSheets } from '@/components/sync/SyncSheets';
@@ -78,6 +79,7 @@ export function Summary({ match, points, view, justEnded }: Props): ReactElement
       {match.players.map(
         (player) => player.disputed && <Notice key={player.slot} icon="flag" text={t('dispute.said', { name: player.name })} />,
       )}
+      <LevelChange match={match} pending={view.unsent} />
       <Standings match={match} />
       {proven && <KeyStatistics statistics={proven} sides={sides} deuceRule={match.deuceRule} />}
       {!isLive && ((isOwner && canWrite) || match.mvpSlot !== null) && (

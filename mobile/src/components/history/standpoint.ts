@@ -4,6 +4,8 @@ import type { TFunction } from 'i18next';
 import { playerName, teamNames } from '@/components/scoring/format';
 import { joinFacts } from '@/lib/format';
 
+const PLACES = ['first', 'second', 'third', 'fourth'] as const;
+
 export type HistoryText = TFunction<'history'>;
 
 /** A match as one player saw it. Without a seat in it, they see it from the winners' side. */
@@ -38,5 +40,5 @@ export function companyText(match: Match, { slot, side }: Standpoint, t: History
 }
 
 export function placeText({ place }: Standing, t: HistoryText): string {
-  return t(`place.${place as Slot}`);
+  return t(`place.${PLACES[place - 1] ?? 'fourth'}`);
 }

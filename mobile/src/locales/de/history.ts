@@ -8,7 +8,7 @@ export default {
   startMatch: 'Match starten',
   typeResult: 'Ergebnis eintragen',
   result: { won: 'Sieg', lost: 'Niederlage', unfinished: 'Nicht beendet', played: 'Gezählt', live: 'Live', unsent: 'Nicht gesendet' },
-  place: { 1: '1. Platz', 2: '2. Platz', 3: '3. Platz', 4: '4. Platz' },
+  place: { first: '1. Platz', second: '2. Platz', third: '3. Platz', fourth: '4. Platz' },
   points_one: '{{count}} Punkt',
   points_other: '{{count}} Punkte',
   matches_one: '{{count}} Match',

@@ -6,7 +6,7 @@ export default {
   startMatch: 'Start match',
   typeResult: 'Type in a result',
   result: { won: 'Won', lost: 'Lost', unfinished: 'Unfinished', played: 'Scored', live: 'Live', unsent: 'Not sent yet' },
-  place: { 1: '1st place', 2: '2nd place', 3: '3rd place', 4: '4th place' },
+  place: { first: '1st place', second: '2nd place', third: '3rd place', fourth: '4th place' },
   points_one: '{{count}} point',
   points_other: '{{count}} points',
   matches_one: '{{count}} match',

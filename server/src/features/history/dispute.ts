@@ -1,8 +1,8 @@
 import { DISPUTE_DAYS } from '@padel/contract';
 import { and, eq, isNull, ne, notExists } from 'drizzle-orm';
 import { DAY, shifted } from '../../clock';
-import { only, type Db } from '../../db/database';
-import { matches as matchRows, matchPlayers, pointEvents, users } from '../../db/schema';
+import type { Db } from '../../db/database';
+import { matches as matchRows, matchPlayers, pointEvents } from '../../db/schema';
 import { ApiError } from '../../http/errors';
 import { userIdsOf } from '../matches';
 import type { Parts } from './parts';
@@ -39,8 +39,8 @@ export function disputeRoutes({ clock, db, matches, notifications, route }: Part
           `Only a player who neither scored in an ended match nor claimed the seat can say this, and only for ${DISPUTE_DAYS} days.`,
         );
       }
-      const { guestName } = only(await tx.select({ guestName: users.displayName }).from(users).where(eq(users.id, userId)));
-      const guest = { userId: null, guestName, racketId: null, disputedBy: userId };
+      // No name is copied: the seat shows the objector's own, and so follows a rename or deletion.
+      const guest = { userId: null, guestName: null, racketId: null, disputedBy: userId };
       draft.players = draft.players.map((player) => (player.userId === userId ? { ...player, ...guest } : player));
       await notifications.withdraw(tx, userId, { matchId });
       const others = userIdsOf(draft.match.ownerId, draft.players);

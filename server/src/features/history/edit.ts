@@ -1,10 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { matchEdit, Seat } from '@padel/contract';
 import type { Slot } from '@padel/rules';
+import { inArray } from 'drizzle-orm';
 import type { z } from 'zod';
 import type { Caller } from '../../access';
 import { shifted } from '../../clock';
-import { rackets, venues } from '../../db/schema';
+import { rackets, users, venues } from '../../db/schema';
 import { ApiError } from '../../http/errors';
 import { ifKnown, rulesOf, seatPlayers, userIdsOf, type MatchDraft, type PlayerRow } from '../matches';
 import type { Parts } from './parts';
@@ -28,9 +29,14 @@ function requireEnded({ match }: MatchDraft): void {
 
 /** A player who moves takes their racket, claim and MVP star along. */
 async function reseat(draft: MatchDraft, ownerId: string, seats: readonly Seat[]): Promise<void> {
-  const before = draft.players;
-  const mvp = mvpOf(draft);
-  const objector = seats.findIndex(({ userId }) => userId && before.some(({ disputedBy }) => disputedBy === userId));
+  const objectorIds = draft.players.flatMap(({ disputedBy }) => disputedBy ?? []);
+  const objectors = await draft.tx.select().from(users).where(inArray(users.id, objectorIds));
+  // A disputed seat stores no name, and the app knows it by the objector's.
+  const nameOf = ({ disputedBy, guestName }: PlayerRow): string | null =>
+    objectors.find(({ id }) => id === disputedBy)?.displayName ?? guestName;
+  const before = draft.players.map((player) => ({ ...player, guestName: nameOf(player) }));
+  const mvp = before.find(({ slot }) => slot === draft.match.mvpSlot);
+  const objector = seats.findIndex(({ userId }) => userId && objectorIds.includes(userId));
   if (objector >= 0) throw new ApiError('seat_disputed', 'That player said they did not play this match.', `players.${objector}`);
 
   const vacant = { matchId: draft.match.id, endedAt: null, racketId: null, claimedAt: null, disputedBy: null };
@@ -38,7 +44,10 @@ async function reseat(draft: MatchDraft, ownerId: string, seats: readonly Seat[]
   // Two guests may share a name, so the one who stayed in their seat comes first.
   const among = <Row extends Person & { slot: Slot }>(rows: readonly Row[], player: Person & { slot: Slot }): Row | undefined =>
     rows.find((row) => row.slot === player.slot && samePerson(row, player)) ?? rows.find((row) => samePerson(row, player));
-  draft.players = seated.map((player) => ({ ...(among(before, player) ?? vacant), ...player }));
+  draft.players = seated.map((player) => {
+    const earlier = among(before, player) ?? vacant;
+    return { ...earlier, ...player, guestName: earlier.disputedBy ? null : player.guestName };
+  });
   if (mvp) draft.set({ mvpSlot: among(seated, mvp)?.slot ?? null });
 }
 

@@ -165,7 +165,7 @@ describe('an edit', () => {
 describe('“I didn’t play this”', () => {
   test('makes the seat a guest’s and unrates the match, even one that was dated back', async () => {
     const four = await foursome();
-    const [lena, , ana] = four;
+    const [lena, max, ana, tom] = four;
     const params = { id: (await typeIn(four, '6-0', { endedAt: daysAgo(30) })).id };
     await ana.call('POST /matches/:id/dispute', { params });
     const match = await lena.call('GET /matches/:id', { params });
@@ -175,6 +175,10 @@ describe('“I didn’t play this”', () => {
     expect(await kindsOf(lena)).toEqual(['disputed']);
     const again = await lena.attempt('PATCH /matches/:id', { params, body: { version: match.version, players: seatsOf(four) } });
     expect(again.error?.code).toBe('seat_disputed');
+
+    await lena.call('PATCH /matches/:id', { params, body: { version: match.version, players: seatsOf([lena, 'Ana', max, tom]) } });
+    await ana.call('PATCH /me', { body: { displayName: 'Anna' } });
+    expect((await lena.call('GET /matches/:id', { params })).players[1]).toMatchObject({ name: 'Anna', disputed: true });
   });
 
   test('is closed to the owner, to whoever scored, and after seven days until the result changes', async () => {

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { LevelStakes, StakesTag } from '@/components/level/LevelStakes';
 import { Button, Column, Inline, Notice, Row, Rows, Screen, Section, Text } from '@/components/ui';
 import { VenuePicker } from '@/components/venues/VenuePicker';
 import { joinFacts } from '@/lib/format';
@@ -67,9 +68,13 @@ export function NewMatchForm({ initial }: { initial: SetupForm }): ReactElement 
   return (
     <Screen title={t('setup.title')} footer={footer}>
       <RulesFields value={rules.value} onChange={rules.onChange} />
-      <Section title={t('setup.players')}>
+      <Section title={t('setup.players')} trailing={<StakesTag players={seats} format={format} />}>
         <CourtSeats players={seats} onChange={players.onChange} server={firstServer.value} />
-        {seats.length < lineUp.length && <Text variant="caption">{t('setup.emptyHint')}</Text>}
+        {seats.length < lineUp.length ? (
+          <Text variant="caption">{t('setup.emptyHint')}</Text>
+        ) : (
+          <LevelStakes players={seats} format={format} onChange={players.onChange} />
+        )}
       </Section>
       <Rows>
         <Row

@@ -1,7 +1,7 @@
 import type { PublicUser } from '@padel/contract';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { Avatar, Row, Text } from '@/components/ui';
+import { Avatar, Column, Row, Text } from '@/components/ui';
 import { formatLevel, joinFacts } from '@/lib/format';
 import { handleOf, nameOf } from './names';
 
@@ -11,7 +11,7 @@ type Props = {
   fact?: string;
   /** Replaces the whole second line. */
   detail?: ReactNode;
-  /** Buttons take the level's place, which moves into the second line. */
+  /** Buttons take the level's place, which moves under the username. */
   actions?: ReactNode;
   /** Opens the profile when left out; null makes the row inert. */
   onPress?: (() => void) | null;
@@ -20,10 +20,15 @@ type Props = {
 export function PlayerRow({ user, fact, detail, actions, onPress = () => router.push(`/player/${user.id}`) }: Props): ReactElement {
   const name = nameOf(user);
   const level = formatLevel(user.level);
+  const lines = actions ? [handleOf(user), joinFacts(level, fact)] : [joinFacts(handleOf(user), fact)];
   const facts = (
-    <Text variant="caption" numberOfLines={2} grow>
-      {joinFacts(handleOf(user), !!actions && level, fact)}
-    </Text>
+    <Column grow gap="none">
+      {lines.map((line) => (
+        <Text key={line} variant="caption" numberOfLines={actions ? 1 : 2}>
+          {line}
+        </Text>
+      ))}
+    </Column>
   );
   const figure = (
     <Text variant="figure" color="green">

@@ -8,8 +8,8 @@ import { useAppDispatch, useSocketEvent } from '@/store/hooks';
 import { useReadNotificationMutation } from '@/store/notifications';
 import { describeNotification } from './describe';
 
-/** A toast with a button would sit on the pads, and take a tap that was meant as a point. */
-const ON_COURT = /^\/match\/[^/]+\/(score|camera)$/;
+/** Here a toast with a button would take a tap that was meant for a pad, or for a request under your QR code. */
+const BUSY_SCREEN = /^\/(match\/[^/]+\/(score|camera)|friends|profile)$/;
 
 /** Hands the server's notifications to the push channel, and shows or opens what the channel delivers. */
 export function NotificationRunner(): null {
@@ -30,7 +30,7 @@ export function NotificationRunner(): null {
       router.navigate(target);
     };
     if (event === 'opened') return open();
-    const stay = path === target || ON_COURT.test(path);
+    const stay = path === target || BUSY_SCREEN.test(path);
     toast(text, { icon: 'notifications', action: stay ? undefined : { label: t('open'), onPress: open } });
   });
   useEffect(() => pushChannel.onReceive((message, event) => receive(message, event)), []);

@@ -60,7 +60,7 @@ export function Button(props: Props): ReactElement {
 
 const styles = StyleSheet.create({
   button: { minHeight: sizes.button, justifyContent: 'center', paddingHorizontal: spacing.xl, borderRadius: radius.pill },
-  small: { minHeight: sizes.touch, paddingHorizontal: spacing.lg },
+  small: { minHeight: sizes.touch, minWidth: sizes.touch, paddingHorizontal: spacing.lg },
   grow: { flex: 1, paddingHorizontal: spacing.md },
   fill: { ...StyleSheet.absoluteFill, borderRadius: radius.pill },
   content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.sm, paddingVertical: spacing.xs },

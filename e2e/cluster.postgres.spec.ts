@@ -92,7 +92,7 @@ test('a killed process and a database outage lose no tap, and the viewer carries
   const { token } = await lena.api('POST /matches/:id/share', { params });
   const scorer = await openAs(lena, `/match/${params.id}/score`, { baseURL });
   const viewer = await openAs(null, `/live/${token}`, { baseURL });
-  const viewerShows = (points: string) => expect(viewer.getByTestId('board-points-A')).toHaveText(points, { timeout: 40_000 });
+  const viewerShows = (points: string) => expect(viewer.getByTestId('points-A')).toHaveText(points, { timeout: 40_000 });
   await tap(scorer, '15');
   await viewerShows('15');
 

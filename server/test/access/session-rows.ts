@@ -1,0 +1,3 @@
+import type { Rows } from './scene';
+
+export const sessionRows: Rows = {};

@@ -2,7 +2,7 @@
 // Every transaction keeps the chains whole, and marks as stale the rows whose start it moved.
 import { bySlot, LEVEL, levelChanges, type BySlot, type LevelChange, type Slot } from '@padel/rules';
 import { sql, type SQL } from 'drizzle-orm';
-import { queryRows, type Db } from '../../db/database';
+import { only, queryRows, type Db } from '../../db/database';
 import { outcomeFrom } from './results';
 
 export type ChainRow = { userId: string; before: number; after: number; earlier: number; stale: boolean };
@@ -10,23 +10,29 @@ export type ChainRow = { userId: string; before: number; after: number; earlier:
 /** `endedAt` is in epoch milliseconds, and `results` are those of slot 1. */
 export type StoredMatch = { id: string; endedAt: number; results: string; rows: BySlot<ChainRow> };
 
+/** A replay reads thousands of matches, and one string costs the database far less than rows or JSON do. */
 export async function readStoredMatches(db: Db, matchIds: readonly string[]): Promise<StoredMatch[]> {
   if (matchIds.length === 0) return [];
-  type Packed = [userId: string, before: number, after: number, earlier: number, stale: boolean];
-  const found = await queryRows<Omit<StoredMatch, 'rows'> & { rows: Record<Slot, Packed> }>(
+  const found = await queryRows<{ lines: string | null }>(
     db,
-    sql`select wanted.id, stored.* from unnest(${sql.param(matchIds)}::uuid[]) wanted (id) cross join lateral (
-      select round(date_part('epoch', min(at)) * 1000) as "endedAt", min(results) filter (where slot = 1) as results,
-        json_object_agg(slot, json_build_array(user_id, before, after, earlier, stale)) as rows
-      from level_history where match_id = wanted.id having count(*) > 0) stored`,
+    sql`select string_agg(concat_ws(' ', slot, match_id, date_part('epoch', at), results, user_id, before, after, earlier, stale), ',') as lines
+      from level_history where match_id = any(${sql.param(matchIds)}::uuid[])`,
   );
-  return found.map((match) => ({
-    ...match,
-    rows: bySlot((slot) => {
-      const [userId, before, after, earlier, stale] = match.rows[slot];
-      return { userId, before, after, earlier, stale };
-    }),
-  }));
+  const matches = new Map<string, StoredMatch>();
+  for (const line of only(found).lines?.split(',') ?? []) {
+    const [slot, id = '', seconds, results = '', userId = '', before, after, earlier, stale] = line.split(' ');
+    const match = matches.get(id) ?? { id, endedAt: Math.round(Number(seconds) * 1000), results, rows: {} as BySlot<ChainRow> };
+    match.rows[Number(slot) as Slot] = {
+      userId,
+      before: Number(before),
+      after: Number(after),
+      earlier: Number(earlier),
+      stale: stale === 't',
+    };
+    if (slot === '1') match.results = results;
+    matches.set(id, match);
+  }
+  return [...matches.values()];
 }
 
 export function rate({ rows, results }: StoredMatch): BySlot<LevelChange> {

@@ -1,14 +1,14 @@
 import { inOrderOfPlay, SLOTS } from '@padel/rules';
-import { sql } from 'drizzle-orm';
-import { queryRows, type Db } from '../../db/database';
+import { sql, type SQLWrapper } from 'drizzle-orm';
+import { only, queryRows, type Db } from '../../db/database';
 import { letOthersRun } from '../../db/embedded';
 import { latestLevel, rate, readStoredMatches, type ChainRow, type StoredMatch } from './chain';
 import { oneMoreMatch } from './results';
 
 // The embedded database runs on the event loop, so these bound how long a live point can be kept waiting.
 const STALE_PER_PASS = 200;
-const MATCHES_AHEAD = 40;
-const ROWS_PER_COMMIT = 250;
+const MATCHES_AHEAD = 150;
+const ROWS_PER_COMMIT = 800;
 
 /**
  * One pass in order of play, from the earliest stale matches through every match that their changes reach.
@@ -66,15 +66,16 @@ class Replay {
   }
 
   private async nextMatch(userId: string, match: StoredMatch): Promise<StoredMatch | undefined> {
-    const read = this.ahead.get(userId)?.find((later) => inOrderOfPlay(later, match) > 0);
-    if (read) return read;
-    const following = await queryRows<{ id: string }>(
+    const read = this.ahead.get(userId);
+    const next = read?.find((later) => inOrderOfPlay(later, match) > 0);
+    if (next || (read && read.length < MATCHES_AHEAD)) return next;
+    const following = await queryRows<{ ids: string[] }>(
       this.db,
-      sql`select match_id as id from level_history where user_id = ${userId}
+      sql`select to_json(array(select match_id from level_history where user_id = ${userId}
         and (at, match_id) > (${new Date(match.endedAt).toISOString()}::timestamptz, ${match.id}::uuid)
-        order by at, match_id limit ${MATCHES_AHEAD}`,
+        order by at, match_id limit ${MATCHES_AHEAD})) as ids`,
     );
-    const ids = following.map(({ id }) => id);
+    const { ids } = only(following);
     const unknown = ids.filter((id) => !this.known.has(id));
     for (const later of await readStoredMatches(this.db, unknown)) this.known.set(later.id, later);
     const matches = ids.flatMap((id) => this.known.get(id) ?? []);
@@ -84,13 +85,15 @@ class Replay {
   }
 
   private async commit(): Promise<void> {
-    const rows = JSON.stringify([...this.unsaved].map(([row, matchId]) => ({ ...row, matchId })));
+    const rows = [...this.unsaved.keys()];
+    const column = (name: keyof ChainRow): SQLWrapper => sql.param(rows.map((row) => row[name]));
     await this.db.transaction(async (tx) => {
       // A lost commit is harmless here: it takes the later ones with it and leaves its rows stale.
       await tx.execute(sql`set local synchronous_commit = off`);
       await tx.execute(sql`update level_history h set before = r.before, after = r.after, earlier = r.earlier, stale = r.stale
-        from json_to_recordset(${rows}::text::json) r ("matchId" uuid, "userId" uuid, before int, after int, earlier int, stale boolean)
-        where h.match_id = r."matchId" and h.user_id = r."userId"`);
+        from unnest(${sql.param([...this.unsaved.values()])}::uuid[], ${column('userId')}::uuid[], ${column('before')}::int2[],
+          ${column('after')}::int2[], ${column('earlier')}::int2[], ${column('stale')}::bool[]) r (match_id, user_id, before, after, earlier, stale)
+        where h.match_id = r.match_id and h.user_id = r.user_id`);
       if (this.lastRowMoved.size === 0) return;
       await tx.execute(
         sql`update users set level = ${latestLevel(sql`users.id`)} where id = any(${sql.param([...this.lastRowMoved])}::uuid[])`,

@@ -31,7 +31,7 @@ export function PointMatch({ point, onEarlier, onLater }: Props): ReactElement {
     <Inline gap="none" testID="level-point" style={styles.strip}>
       <IconButton plain icon="chevron-back" label={t('chart.earlier')} disabled={!onEarlier} onPress={() => onEarlier?.()} />
       <Touchable role="link" onPress={() => router.push(`/match/${point.matchId}`)} style={styles.match}>
-        <Text variant="label" tabular center>
+        <Text variant="label" center>
           {joinFacts(dates.day(point.at), `${formatLevel(point.after)} (${formatChange(point.after - point.before)})`)}
         </Text>
         <Text variant="caption" color="green" center numberOfLines={2}>

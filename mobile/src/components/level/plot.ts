@@ -12,6 +12,7 @@ export type Plot = {
 };
 
 const DAY = 86_400_000;
+const MIN_SPAN = DAY / 24;
 const LEVEL_STEPS = [5, 10, 20, 50, 100, 200];
 const MAX_BANDS = 4;
 // Leaves room to draw the step that a player's first match made.
@@ -33,7 +34,7 @@ function levelMarks(levels: number[]): number[] {
 /** Scales that fit all the charts. */
 export function plotOf(charts: LevelChart[], box: Box): Plot {
   const to = Math.max(...charts.map((chart) => Date.parse(chart.to)));
-  const earliest = Math.min(to - 60_000, ...charts.map((chart) => Date.parse(chart.from)));
+  const earliest = Math.min(to - MIN_SPAN, ...charts.map((chart) => Date.parse(chart.from)));
   const leadIn = (to - earliest) * LEAD_IN;
   const from = earliest - leadIn;
   const marks = levelMarks(charts.flatMap(({ start, points }) => [start, ...points.map(({ after }) => after)]));
@@ -47,7 +48,7 @@ export function plotOf(charts: LevelChart[], box: Box): Plot {
     levelTicks: marks.map((mark) => ({ y: yOf(mark / 100), label: (mark / 100).toFixed(decimals) })),
     timeTicks: [0, 1, 2].map((third) => earliest + ((to - earliest) * third) / 3).map((at) => ({ at, x: xOf(at) })),
     curveOf: ({ from: since, start, points }) => [
-      { x: xOf(Date.parse(since) - leadIn), y: yOf(start) },
+      { x: charts.length === 1 ? box.left : xOf(Date.parse(since) - leadIn), y: yOf(start) },
       ...points.map(({ at, after }) => ({ x: xOf(Date.parse(at)), y: yOf(after) })),
       { x: xOf(to), y: yOf(points.at(-1)?.after ?? start) },
     ],

@@ -12,7 +12,7 @@ export default {
   in30Days: '{{change}} in 30 Tagen',
   ratedMatches_one: '{{count}} gewertetes Match',
   ratedMatches_other: '{{count}} gewertete Matches',
-  peak: 'Bestwert {{level}}',
+  peak: 'Bestwert\u00a0{{level}}',
   empty: {
     title: 'Noch keine gewerteten Matches',
     message: 'Beende ein Match mit drei Freunden, die die App nutzen, und deine Kurve beginnt hier.',

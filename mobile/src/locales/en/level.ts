@@ -10,7 +10,7 @@ export default {
   in30Days: '{{change}} in 30 days',
   ratedMatches_one: '{{count}} rated match',
   ratedMatches_other: '{{count}} rated matches',
-  peak: 'Peak {{level}}',
+  peak: 'Peak\u00a0{{level}}',
   empty: {
     title: 'No rated matches yet',
     message: 'Finish a match with three friends who use the app, and your curve starts here.',

@@ -30,13 +30,14 @@ describe('the level', () => {
     expect(await levelsOf(a, b, c, d)).toEqual([2.15, 2.15, 1.85, 1.85]);
     const second = await win([e, f, a, b], 1);
     expect(await levelsOf(a, b, c, d, e, f)).toEqual([1.99, 1.99, 1.85, 1.85, 2.16, 2.16]);
-    const notified = await f.call('GET /notifications');
+    const inbox = async () => (await f.call('GET /notifications')).items.map(({ id }) => id);
+    const notified = await inbox();
 
     await a.call('DELETE /matches/:id', { params: first });
     expect(await levelsOf(a, b, c, d, e, f)).toEqual([1.85, 1.85, 2, 2, 2.15, 2.15]);
     expect((await a.call('GET /me/level-history')).items).toEqual([{ matchId: second.id, before: 2, after: 1.85, at: second.endedAt }]);
     expect(await c.call('GET /me/level')).toMatchObject({ levelMatches: 0, peak: 2, lastChange: null, trend: [2], updating: false });
-    expect(await f.call('GET /notifications')).toEqual(notified);
+    expect(await inbox()).toEqual(notified);
   });
 
   test.each(['in order', 'the later one first'])('a win and a later loss, uploaded %s', async (order) => {

@@ -356,6 +356,8 @@ CREATE INDEX "sign_in_codes_by_email" ON "sign_in_codes" USING btree ("email");-
 CREATE INDEX "sign_in_codes_by_ip" ON "sign_in_codes" USING btree ("ip_hash","created_at");--> statement-breakpoint
 CREATE INDEX "users_by_name" ON "users" USING gin (array_to_tsvector(array_remove(string_to_array(translate(case when octet_length((username || ' ' || display_name)) = length((username || ' ' || display_name)) then lower((username || ' ' || display_name) collate "C")
     else replace(translate(regexp_replace(lower(normalize((username || ' ' || display_name), nfkd)), '[\u0300-\u036f’]', '', 'g'), 'øłđıς', 'oldiσ'), 'ß', 'ss') collate "C" end, '_-.,@"\()''', '         '), ' '), ''))) WITH (fastupdate=off);--> statement-breakpoint
+CREATE INDEX "users_name_words" ON "users" USING btree ("id","username","display_name",array_to_tsvector(array_remove(string_to_array(translate(case when octet_length((username || ' ' || display_name)) = length((username || ' ' || display_name)) then lower((username || ' ' || display_name) collate "C")
+    else replace(translate(regexp_replace(lower(normalize((username || ' ' || display_name), nfkd)), '[\u0300-\u036f’]', '', 'g'), 'øłđıς', 'oldiσ'), 'ß', 'ss') collate "C" end, '_-.,@"\()''', '         '), ' '), '')));--> statement-breakpoint
 CREATE INDEX "blocks_by_blocked" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "friendships_one_per_pair" ON "friendships" USING btree (least(requester_id, addressee_id),greatest(requester_id, addressee_id));--> statement-breakpoint
 CREATE INDEX "friendships_sent" ON "friendships" USING btree ("requester_id","state");--> statement-breakpoint

@@ -47,7 +47,7 @@ export function SeatInvites({ match }: { match: Match }): ReactElement | null {
   const { t } = useTranslation('friends');
   const me = useMe();
   const [openSlot, setOpenSlot] = useState<number | null>(null);
-  const guests = match.players.filter(({ userId, deleted }) => !userId && !deleted);
+  const guests = match.players.filter(({ userId, deleted, disputed }) => !userId && !deleted && !disputed);
   const open = guests.find(({ slot }) => slot === openSlot);
   if (match.ownerId !== me.id || guests.length === 0) return null;
 

@@ -23,7 +23,11 @@ export const users = pgTable(
     createdAt: instant().notNull(),
     deletedAt: instant(),
   },
-  () => [index('users_by_name').using('gin', nameWords).with({ fastupdate: 'off' })],
+  (table) => [
+    index('users_by_name').using('gin', nameWords).with({ fastupdate: 'off' }),
+    // Holds each player's words ready, so that a search does not work them out for hundreds of friends.
+    index('users_name_words').on(table.id, table.username, table.displayName, nameWords),
+  ],
 );
 
 /** Account deletion reads its rules from these two: it removes the rows of the first kind and keeps the second. */

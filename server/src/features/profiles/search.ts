@@ -15,11 +15,11 @@ const MAX_WORDS = 6;
 
 /** Those whose names have a word starting with each of these: every such friend, and a bounded number of others. */
 function candidates(userId: string, words: string[]): SQL {
-  const fits = sql`${nameWords} @@ ${words.map((word) => `'${word}':*`).join(' & ')}::tsquery`;
+  const wanted = sql`${words.map((word) => `'${word}':*`).join(' & ')}::tsquery`;
   // "materialized" keeps the limit from tempting the planner into reading the whole table, and the friends from the index.
-  return sql`(with anyone as materialized (select id from users where ${fits}),
-      friend as materialized (select id, username, display_name from users where id = any (array${friendIdsOf(userId)}))
-    (select id from anyone limit ${MAX_STRANGERS}) union all select id from friend where ${fits})`;
+  return sql`(with anyone as materialized (select id from users where ${nameWords} @@ ${wanted}),
+      friend as materialized (select id, ${nameWords} as words from users where id = any (array${friendIdsOf(userId)}))
+    (select id from anyone limit ${MAX_STRANGERS}) union all select id from friend where words @@ ${wanted})`;
 }
 
 export function searchRoute({ db, route }: Core): void {

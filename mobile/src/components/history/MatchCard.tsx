@@ -33,9 +33,7 @@ export function MatchCard({ match, userId, unsent }: Props): ReactElement {
     <>
       <Tag tone={placed && result === 'lost' ? 'gold' : TONES[result]} label={placed ? placeText(standing, t) : t(`result.${result}`)} />
       {(unsent || change) && (
-        <Text variant="caption" tabular>
-          {change && !unsent ? formatChange(change.after - change.before) : t('result.unsent')}
-        </Text>
+        <Text variant="caption">{change && !unsent ? formatChange(change.after - change.before) : t('result.unsent')}</Text>
       )}
     </>
   );

@@ -5,7 +5,6 @@ import { StyleSheet, TextInput } from 'react-native';
 import { playerName, type Named } from '@/components/scoring/format';
 import { Card, Column, Inline, Text } from '@/components/ui';
 import { field } from '@/components/ui/field';
-import { joinFacts } from '@/lib/format';
 import { colors, fonts, spacing } from '@/theme';
 import { askedEntries, asksTiebreak, type Figures, type SetEntry } from './scoreEntry';
 
@@ -82,7 +81,7 @@ export function ScoreFields({ rules, players, value, onChange, problem }: Props)
         const title = inPoints && !americano ? t('matchTiebreak') : t(americano ? 'round' : 'set', { number: index + 1 });
         const change = (part: Partial<SetEntry>): void =>
           onChange(value.map((other, at) => (at === index ? { ...other, ...part } : other)));
-        const teams = TEAMS.map((team) => joinFacts(...pairing[team].map((slot) => playerName(players, slot))));
+        const teams = TEAMS.map((team) => pairing[team].map((slot) => playerName(players, slot)).join(',\n'));
         const shared = { teams, invalid: problem?.set === index };
         return (
           <Column key={index} gap="sm">

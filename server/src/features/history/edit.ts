@@ -59,7 +59,7 @@ function moveTo(draft: MatchDraft, endedAt: Date): void {
   });
 }
 
-async function rescore(draft: MatchDraft, caller: Caller, { version: _, sets, ...changes }: Edit): Promise<void> {
+async function rescore(draft: MatchDraft, caller: Caller, { sets, ...changes }: Edit): Promise<void> {
   const rules = rulesOf({ ...draft.match, ...changes });
   if (sets) return typeResult(draft, caller, rules, sets);
   if (draft.points.length > 0 && !isDeepStrictEqual(rules, rulesOf(draft.match))) {

@@ -229,7 +229,23 @@ CREATE TABLE "avatars" (
 CREATE TABLE "rackets" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"brand" text NOT NULL,
-	"model" text NOT NULL
+	"model" text NOT NULL,
+	"year" integer NOT NULL,
+	"weight_g" integer NOT NULL,
+	"shape" text NOT NULL,
+	"balance" text NOT NULL,
+	"hardness" integer NOT NULL,
+	"source" text NOT NULL,
+	"search" text NOT NULL,
+	CONSTRAINT "rackets_search_unique" UNIQUE("search")
+);
+--> statement-breakpoint
+CREATE TABLE "user_rackets" (
+	"user_id" uuid NOT NULL,
+	"racket_id" uuid NOT NULL,
+	"is_default" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "user_rackets_user_id_racket_id_pk" PRIMARY KEY("user_id","racket_id")
 );
 --> statement-breakpoint
 CREATE TABLE "seat_links" (
@@ -241,6 +257,40 @@ CREATE TABLE "seat_links" (
 	"expires_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "seat_links_match_id_slot_pk" PRIMARY KEY("match_id","slot"),
 	CONSTRAINT "seat_links_code_unique" UNIQUE("code")
+);
+--> statement-breakpoint
+CREATE TABLE "federation_sites" (
+	"url" text PRIMARY KEY NOT NULL,
+	"read_at" timestamp (3) with time zone NOT NULL,
+	"problem" text
+);
+--> statement-breakpoint
+CREATE TABLE "registrations" (
+	"tournament_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"partner_id" uuid,
+	"state" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "registrations_tournament_id_user_id_pk" PRIMARY KEY("tournament_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "tournaments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"external_id" text NOT NULL,
+	"name" text NOT NULL,
+	"category" text NOT NULL,
+	"start_date" date NOT NULL,
+	"start_at" timestamp (3) with time zone,
+	"end_date" date,
+	"venue" text NOT NULL,
+	"apn_range" text,
+	"registration_opens_at" timestamp (3) with time zone,
+	"registration_deadline" timestamp (3) with time zone NOT NULL,
+	"fee" numeric(6, 2),
+	"url" text,
+	"source" text NOT NULL,
+	"withdrawn" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "tournaments_externalId_unique" UNIQUE("external_id")
 );
 --> statement-breakpoint
 CREATE TABLE "added_venues" (
@@ -340,8 +390,13 @@ ALTER TABLE "set_aside_taps" ADD CONSTRAINT "set_aside_taps_match_id_matches_id_
 ALTER TABLE "set_aside_taps" ADD CONSTRAINT "set_aside_taps_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "avatars" ADD CONSTRAINT "avatars_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "user_rackets" ADD CONSTRAINT "user_rackets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "user_rackets" ADD CONSTRAINT "user_rackets_racket_id_rackets_id_fk" FOREIGN KEY ("racket_id") REFERENCES "public"."rackets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "seat_links" ADD CONSTRAINT "seat_links_match_id_matches_id_fk" FOREIGN KEY ("match_id") REFERENCES "public"."matches"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "seat_links" ADD CONSTRAINT "seat_links_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "registrations" ADD CONSTRAINT "registrations_tournament_id_tournaments_id_fk" FOREIGN KEY ("tournament_id") REFERENCES "public"."tournaments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "registrations" ADD CONSTRAINT "registrations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "registrations" ADD CONSTRAINT "registrations_partner_id_users_id_fk" FOREIGN KEY ("partner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "added_venues" ADD CONSTRAINT "added_venues_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "added_venues" ADD CONSTRAINT "added_venues_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "court_slots" ADD CONSTRAINT "court_slots_feed_id_venue_feeds_id_fk" FOREIGN KEY ("feed_id") REFERENCES "public"."venue_feeds"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -370,6 +425,9 @@ CREATE INDEX "matches_live" ON "matches" USING btree ("owner_id") WHERE state = 
 CREATE INDEX "matches_in_order_of_play" ON "matches" USING btree ("ended_at","id") WHERE rated;--> statement-breakpoint
 CREATE INDEX "set_aside_taps_by_match" ON "set_aside_taps" USING btree ("match_id");--> statement-breakpoint
 CREATE INDEX "notifications_inbox" ON "notifications" USING btree ("user_id","position");--> statement-breakpoint
+CREATE INDEX "rackets_by_source" ON "rackets" USING btree ("source");--> statement-breakpoint
+CREATE UNIQUE INDEX "one_default_racket" ON "user_rackets" USING btree ("user_id") WHERE is_default;--> statement-breakpoint
+CREATE INDEX "tournaments_by_date" ON "tournaments" USING btree ("start_date","id");--> statement-breakpoint
 CREATE INDEX "court_slots_by_time" ON "court_slots" USING btree ("feed_id","start_at");--> statement-breakpoint
 CREATE INDEX "court_slots_by_item" ON "court_slots" USING btree ("feed_id","item_id");--> statement-breakpoint
 CREATE INDEX "venues_by_position" ON "venues" USING btree ("lat","lng");--> statement-breakpoint

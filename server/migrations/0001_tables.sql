@@ -207,6 +207,25 @@ CREATE TABLE "set_aside_taps" (
 	"settled_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "matchmaking_pairs" (
+	"user_id" uuid NOT NULL,
+	"other_id" uuid NOT NULL,
+	CONSTRAINT "matchmaking_pairs_user_id_other_id_pk" PRIMARY KEY("user_id","other_id")
+);
+--> statement-breakpoint
+CREATE TABLE "play_requests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"from" timestamp (3) with time zone NOT NULL,
+	"to" timestamp (3) with time zone NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"place_name" text NOT NULL,
+	"radius_km" double precision NOT NULL,
+	"level_min" smallint NOT NULL,
+	"level_max" smallint NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "notifications" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"position" bigserial NOT NULL,
@@ -257,6 +276,27 @@ CREATE TABLE "seat_links" (
 	"expires_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "seat_links_match_id_slot_pk" PRIMARY KEY("match_id","slot"),
 	CONSTRAINT "seat_links_code_unique" UNIQUE("code")
+);
+--> statement-breakpoint
+CREATE TABLE "session_invites" (
+	"session_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"response" text DEFAULT 'pending' NOT NULL,
+	"reminder_sent" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "session_invites_session_id_user_id_pk" PRIMARY KEY("session_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"host_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"venue_id" text,
+	"start_at" timestamp (3) with time zone NOT NULL,
+	"scheduled_at" timestamp (3) with time zone NOT NULL,
+	"duration_min" smallint NOT NULL,
+	"share_code" text NOT NULL,
+	"state" text DEFAULT 'planned' NOT NULL,
+	CONSTRAINT "sessions_share_code_unique" UNIQUE("share_code")
 );
 --> statement-breakpoint
 CREATE TABLE "federation_sites" (
@@ -388,12 +428,19 @@ ALTER TABLE "point_events" ADD CONSTRAINT "point_events_match_id_matches_id_fk" 
 ALTER TABLE "point_events" ADD CONSTRAINT "point_events_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE restrict ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "set_aside_taps" ADD CONSTRAINT "set_aside_taps_match_id_matches_id_fk" FOREIGN KEY ("match_id") REFERENCES "public"."matches"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "set_aside_taps" ADD CONSTRAINT "set_aside_taps_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "matchmaking_pairs" ADD CONSTRAINT "matchmaking_pairs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "matchmaking_pairs" ADD CONSTRAINT "matchmaking_pairs_other_id_users_id_fk" FOREIGN KEY ("other_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "play_requests" ADD CONSTRAINT "play_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "avatars" ADD CONSTRAINT "avatars_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "user_rackets" ADD CONSTRAINT "user_rackets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "user_rackets" ADD CONSTRAINT "user_rackets_racket_id_rackets_id_fk" FOREIGN KEY ("racket_id") REFERENCES "public"."rackets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "seat_links" ADD CONSTRAINT "seat_links_match_id_matches_id_fk" FOREIGN KEY ("match_id") REFERENCES "public"."matches"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "seat_links" ADD CONSTRAINT "seat_links_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "session_invites" ADD CONSTRAINT "session_invites_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "session_invites" ADD CONSTRAINT "session_invites_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_host_id_users_id_fk" FOREIGN KEY ("host_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "registrations" ADD CONSTRAINT "registrations_tournament_id_tournaments_id_fk" FOREIGN KEY ("tournament_id") REFERENCES "public"."tournaments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "registrations" ADD CONSTRAINT "registrations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "registrations" ADD CONSTRAINT "registrations_partner_id_users_id_fk" FOREIGN KEY ("partner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -424,9 +471,14 @@ CREATE INDEX "matches_by_owner" ON "matches" USING btree ("owner_id","ended_at")
 CREATE INDEX "matches_live" ON "matches" USING btree ("owner_id") WHERE state = 'live';--> statement-breakpoint
 CREATE INDEX "matches_in_order_of_play" ON "matches" USING btree ("ended_at","id") WHERE rated;--> statement-breakpoint
 CREATE INDEX "set_aside_taps_by_match" ON "set_aside_taps" USING btree ("match_id");--> statement-breakpoint
+CREATE INDEX "play_requests_by_position" ON "play_requests" USING btree ("lat","lng");--> statement-breakpoint
+CREATE INDEX "play_requests_by_user" ON "play_requests" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "notifications_inbox" ON "notifications" USING btree ("user_id","position");--> statement-breakpoint
 CREATE INDEX "rackets_by_source" ON "rackets" USING btree ("source");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_default_racket" ON "user_rackets" USING btree ("user_id") WHERE is_default;--> statement-breakpoint
+CREATE INDEX "session_invites_by_user" ON "session_invites" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sessions_by_start" ON "sessions" USING btree ("state","start_at");--> statement-breakpoint
+CREATE INDEX "sessions_by_host" ON "sessions" USING btree ("host_id");--> statement-breakpoint
 CREATE INDEX "tournaments_by_date" ON "tournaments" USING btree ("start_date","id");--> statement-breakpoint
 CREATE INDEX "court_slots_by_time" ON "court_slots" USING btree ("feed_id","start_at");--> statement-breakpoint
 CREATE INDEX "court_slots_by_item" ON "court_slots" USING btree ("feed_id","item_id");--> statement-breakpoint

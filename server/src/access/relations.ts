@@ -40,3 +40,14 @@ export async function holds(db: Db, condition: SQL<boolean>): Promise<boolean> {
   const [row] = await queryRows<{ holds: boolean }>(db, sql`select ${condition} as holds`);
   return row?.holds === true;
 }
+
+/** The host and the invited see a session, unless a block stands between them and the host. */
+export function maySeeSession(userId: Id, sessionId: Id): SQL<boolean> {
+  return sql`exists (select from session_invites own join sessions hosted on hosted.id = own.session_id
+    where own.session_id = ${uuid(sessionId)} and own.user_id = ${uuid(userId)} and not ${blockedBetween(userId, sql`hosted.host_id`)})`;
+}
+
+/** One of the two accepted the other's matchmaking request. */
+export function werePaired(one: Id, other: Id): SQL<boolean> {
+  return sql`exists (select from matchmaking_pairs p where p.user_id = ${uuid(one)} and p.other_id = ${uuid(other)})`;
+}

@@ -5,6 +5,7 @@ import { addVenueImport } from './import';
 import { addVenueRoutes } from './routes';
 
 export { writeVenues } from './directory';
+export { boxAround } from './geography';
 
 export function venuesFeature(core: Core): void {
   addVenueRoutes(core);

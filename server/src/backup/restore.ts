@@ -12,7 +12,9 @@ type Manifest = z.output<typeof manifest>;
 async function unpack(file: string, folder: string): Promise<Manifest> {
   const { extract } = await import('tar');
   try {
-    await extract({
+    // Synchronous, so that nothing is still being written when a broken file is reported.
+    extract({
+      sync: true,
       file,
       cwd: folder,
       strict: true,

@@ -7,6 +7,7 @@ export { inOrderOfPlay, replayLevels, type LevelHistoryRow, type RatedMatch } fr
 export { isDecided, playPoint, startMatch, type MatchState } from './match';
 export { requestsMatch, sharedWindow, type PlayRequest } from './matchmaking';
 export type { Moment } from './moment';
+export { overlayFigures } from './overlay';
 export { ownResultOf, type OwnResult } from './own-result';
 export { distanceKm, snapPosition, type Position } from './position';
 export { picksAfterUndo, serversOf } from './rally';

@@ -389,6 +389,40 @@ CREATE TABLE "venues" (
 	"search" text DEFAULT '' NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "media_links" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"recording_id" uuid NOT NULL,
+	"device_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "recordings" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"match_id" uuid,
+	"user_id" uuid NOT NULL,
+	"folder" text NOT NULL,
+	"mime_type" text NOT NULL,
+	"size_bytes" bigint NOT NULL,
+	"received_bytes" bigint DEFAULT 0 NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"duration_sec" integer NOT NULL,
+	"overlay" boolean NOT NULL,
+	"look" jsonb NOT NULL,
+	"touched_at" timestamp (3) with time zone NOT NULL,
+	"burn_script" text,
+	"burn_state" text
+);
+--> statement-breakpoint
+CREATE TABLE "stream_settings" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"overlay_position" text NOT NULL,
+	"color_a" text NOT NULL,
+	"color_b" text NOT NULL,
+	"resolution" text NOT NULL,
+	"audio" boolean NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "watch_pairing_tries" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"tries" integer NOT NULL,
@@ -450,6 +484,11 @@ ALTER TABLE "court_slots" ADD CONSTRAINT "court_slots_feed_id_venue_feeds_id_fk"
 ALTER TABLE "favorites" ADD CONSTRAINT "favorites_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "favorites" ADD CONSTRAINT "favorites_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "venue_feeds" ADD CONSTRAINT "venue_feeds_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media_links" ADD CONSTRAINT "media_links_recording_id_recordings_id_fk" FOREIGN KEY ("recording_id") REFERENCES "public"."recordings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media_links" ADD CONSTRAINT "media_links_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "recordings" ADD CONSTRAINT "recordings_match_id_matches_id_fk" FOREIGN KEY ("match_id") REFERENCES "public"."matches"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "recordings" ADD CONSTRAINT "recordings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stream_settings" ADD CONSTRAINT "stream_settings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "watch_pairing_tries" ADD CONSTRAINT "watch_pairing_tries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "watch_pairings" ADD CONSTRAINT "watch_pairings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "devices_by_user" ON "devices" USING btree ("user_id");--> statement-breakpoint
@@ -484,4 +523,6 @@ CREATE INDEX "court_slots_by_time" ON "court_slots" USING btree ("feed_id","star
 CREATE INDEX "court_slots_by_item" ON "court_slots" USING btree ("feed_id","item_id");--> statement-breakpoint
 CREATE INDEX "venues_by_position" ON "venues" USING btree ("lat","lng");--> statement-breakpoint
 CREATE INDEX "venues_by_name" ON "venues" USING btree ("search","id");--> statement-breakpoint
-CREATE INDEX "venues_by_trigram" ON "venues" USING gin ("search" gin_trgm_ops) WITH (gin_pending_list_limit=64);
+CREATE INDEX "venues_by_trigram" ON "venues" USING gin ("search" gin_trgm_ops) WITH (gin_pending_list_limit=64);--> statement-breakpoint
+CREATE INDEX "recordings_by_match" ON "recordings" USING btree ("match_id");--> statement-breakpoint
+CREATE INDEX "recordings_by_user" ON "recordings" USING btree ("user_id");

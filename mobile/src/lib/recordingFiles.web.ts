@@ -9,7 +9,8 @@ const keysOf = async (id: string): Promise<[string, number][]> =>
 
 /** Waits while any tab is still writing this recording. */
 export async function openRecordingFile(id: string): Promise<RecordingFile> {
-  const whole = new Blob(await navigator.locks.request(id, async () => getMany<Blob>(await keysOf(id), recordingParts)));
+  const parts = await navigator.locks.request(id, async () => getMany<Blob>(await keysOf(id), recordingParts));
+  const whole = new Blob(parts.filter((part) => part !== undefined));
   return { size: whole.size, read: (start, end) => whole.slice(start, end) };
 }
 

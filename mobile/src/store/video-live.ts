@@ -15,7 +15,9 @@ export function useOnAir({ token, matchId = '' }: StreamSource): OnAir {
   useEffect(() => {
     if (!hasWebRtc()) return;
     const poll = (): void =>
-      void (token ? request('GET /live/:token/stream', { params: { token } }) : request('GET /matches/:id/stream', { params: { id: matchId } })).then(
+      void (
+        token ? request('GET /live/:token/stream', { params: { token } }) : request('GET /matches/:id/stream', { params: { id: matchId } })
+      ).then(
         (reply) => setStream(reply.stream),
         (error: unknown) => isGone(error) && setStream(null),
       );

@@ -21,7 +21,9 @@ export type LocalRecording = {
 };
 
 const PREFIX = 'recording:';
-const CHUNK_BYTES = 2 * 1024 * 1024;
+/** Chunks start small and double while they go quickly, so that a weak signal still gets some through. */
+const CHUNK_BYTES = { first: 64 * 1024, most: 2 * 1024 * 1024 };
+const QUICK_MS = 10_000;
 const CHUNK_TIMEOUT_MS = 120_000;
 const TICK_MS = 1000;
 
@@ -50,8 +52,8 @@ async function restore(): Promise<void> {
     const stored = await storage.read<LocalRecording>(key);
     if (!stored || kept.get()[stored.id]) continue;
     show({ ...stored, state: 'failed' });
-    request('GET /matches/:id/recordings', { params: { id: stored.matchId } }).catch(
-      (error: ApiError) => error.code === 'match_deleted' && forget(stored.id),
+    request('GET /matches/:id/recordings', { params: { id: stored.matchId } }).catch((error: ApiError) =>
+      error.code === 'match_deleted' ? forget(stored.id) : undefined,
     );
   }
 }
@@ -66,11 +68,14 @@ export async function upload(id: string): Promise<void> {
     if (size === 0) throw { code: 'recording_empty' };
     const { matchId, mimeType, startedAt, durationSec, look } = local;
     let remote = await request('POST /recordings', { body: { id, matchId, mimeType, startedAt, durationSec, look, sizeBytes: size } });
+    let length = CHUNK_BYTES.first;
     while (remote.state === 'uploading') {
       const offset = remote.receivedBytes;
+      const sentAt = Date.now();
       update(id, { progress: offset / size });
       const options = { params: { offset }, headers: { 'Content-Type': 'application/octet-stream' }, timeout: CHUNK_TIMEOUT_MS };
-      remote = (await http.patch<Recording>(`/api/recordings/${id}`, read(offset, Math.min(size, offset + CHUNK_BYTES)), options)).data;
+      remote = (await http.patch<Recording>(`/api/recordings/${id}`, read(offset, Math.min(size, offset + length)), options)).data;
+      if (Date.now() - sentAt < QUICK_MS) length = Math.min(length * 2, CHUNK_BYTES.most);
     }
     // A Wi-Fi sign-in page answers 200 too.
     if (remote.state !== 'ready') throw { status: 0, code: 'network' };
@@ -93,7 +98,13 @@ export async function keepRecording(
 ): Promise<void> {
   const { id } = details;
   const start = Date.now();
-  const recording: LocalRecording = { ...details, startedAt: new Date(start).toISOString(), durationSec: 0, state: 'recording', progress: 0 };
+  const recording: LocalRecording = {
+    ...details,
+    startedAt: new Date(start).toISOString(),
+    durationSec: 0,
+    state: 'recording',
+    progress: 0,
+  };
   const tick = (): void => update(id, { durationSec: Math.ceil((Date.now() - start) / 1000) });
   const timer = setInterval(tick, TICK_MS);
   show(recording);

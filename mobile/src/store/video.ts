@@ -19,7 +19,12 @@ export const { useVideoSupportQuery, useMatchRecordingsQuery, useRecordingQuery,
 /** For a first visit without signal. */
 const UNSAVED: StreamSettings = { overlayPosition: 'top', colorA: colors.green, colorB: colors.lime, resolution: '720p', audio: true };
 
-export type SettingsControl = { settings: StreamSettings; loading: boolean; change: (change: Partial<StreamSettings>) => void; error: unknown };
+export type SettingsControl = {
+  settings: StreamSettings;
+  loading: boolean;
+  change: (change: Partial<StreamSettings>) => void;
+  error: unknown;
+};
 
 /** A change takes effect at once, whether or not the server can be told. */
 export function useStreamSettings(): SettingsControl {

@@ -103,6 +103,7 @@ export const videoErrors = {
   stream_not_ready: 409,
   upload_differs: 409,
   upload_gap: 409,
+  range_not_satisfiable: 416,
   recording_too_large: 413,
   quota_exceeded: 413,
 } as const;

@@ -54,6 +54,7 @@ const CODE_OF_STATUS: Record<number, ErrorCode> = {
   404: 'not_found',
   413: 'too_large',
   415: 'unsupported_media',
+  416: 'range_not_satisfiable',
   429: 'rate_limited',
 };
 

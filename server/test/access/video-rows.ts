@@ -7,7 +7,10 @@ const recorded = async ({ t, owner, match }: Scene) => ({ params: await uploadRe
 export const videoRows: Rows = {
   'GET /video': [SIGNED_IN],
   'GET /me/stream-settings': [SIGNED_IN],
-  'PUT /me/stream-settings': [SIGNED_IN, () => ({ body: { overlayPosition: 'top', colorA: '#112233', colorB: '#445566', resolution: '720p', audio: false } })],
+  'PUT /me/stream-settings': [
+    SIGNED_IN,
+    () => ({ body: { overlayPosition: 'top', colorA: '#112233', colorB: '#445566', resolution: '720p', audio: false } }),
+  ],
   // These servers have no relay, so whoever is let through learns that there is no stream.
   'POST /matches/:id/stream': [PLAYERS, ({ match }) => ({ params: { id: match.id }, body: OFFER }), { answers: 409 }],
   'DELETE /matches/:id/stream/:sessionId': [PLAYERS, ({ match: { id } }) => ({ params: { id, sessionId: id } })],
@@ -23,8 +26,11 @@ export const videoRows: Rows = {
   'GET /recordings/:recordingId/media': [PLAYERS, recorded],
   'POST /recordings/:recordingId/link': [PLAYERS, recorded],
   'POST /recordings/:recordingId/download': [PLAYERS, recorded],
-  'GET /media/:token': [ANYONE, async (scene) => {
-    const { url } = await scene.owner.call('POST /recordings/:recordingId/link', await recorded(scene));
-    return { params: { token: url.split('/').at(-1) } };
-  }],
+  'GET /media/:token': [
+    ANYONE,
+    async (scene) => {
+      const { url } = await scene.owner.call('POST /recordings/:recordingId/link', await recorded(scene));
+      return { params: { token: url.split('/').at(-1) } };
+    },
+  ],
 };

@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import { LiveBoard } from '@/components/scoring/LiveBoard';
 import { LiveScreen } from '@/components/scoring/LiveScreen';
 import { EmptyState } from '@/components/ui';
+import { LiveVideo } from '@/components/video/LiveVideo';
 import { useLiveLink } from '@/store/scoring-live';
 
 function LinkedMatch({ token }: { token: string }): ReactElement {
@@ -13,7 +14,11 @@ function LinkedMatch({ token }: { token: string }): ReactElement {
   const gone = <EmptyState icon="link-outline" tone="gold" title={t('viewer.goneTitle')} message={t('viewer.goneMessage')} />;
   return (
     <LiveScreen live={live} missing={gone} back={Platform.OS !== 'web'}>
-      {(match) => <LiveBoard match={match} cutOff={live.cutOff} />}
+      {(match) => (
+        <LiveBoard match={match} cutOff={live.cutOff}>
+          <LiveVideo source={{ token }} match={match} />
+        </LiveBoard>
+      )}
     </LiveScreen>
   );
 }

@@ -10,6 +10,7 @@ import { teamName } from '@/components/scoring/format';
 import { Standings } from '@/components/scoring/Standings';
 import { SyncSheets } from '@/components/sync/SyncSheets';
 import { Button, Confetti, goBack, IconButton, Notice, Screen, Text, toast } from '@/components/ui';
+import { MatchRecordings } from '@/components/video/MatchRecordings';
 import type { ScorerView } from '@/store/scoring';
 import { useMe } from '@/store/session';
 import { AmericanoRounds } from './AmericanoRounds';
@@ -81,6 +82,7 @@ export function Summary({ match, points, view, justEnded }: Props): ReactElement
       )}
       <LevelChange match={match} pending={view.unsent} />
       <Standings match={match} />
+      {isPlayer && <MatchRecordings matchId={match.id} />}
       {proven && <KeyStatistics statistics={proven} sides={sides} deuceRule={match.deuceRule} />}
       {!isLive && ((isOwner && canWrite) || match.mvpSlot !== null) && (
         <MvpPicker players={match.players} value={journal.mvpSlot} onChange={isOwner && canWrite ? journal.setMvpSlot : undefined} />

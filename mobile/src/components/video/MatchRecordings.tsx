@@ -39,7 +39,15 @@ function LocalRow({ recording: { id, state, durationSec, progress, error } }: { 
 }
 
 /** The match's recordings on this device and on the server, under `title` if there is one. */
-export function RecordingRows({ matchId, playable = true, title }: { matchId: string; playable?: boolean; title?: string }): ReactElement | null {
+export function RecordingRows({
+  matchId,
+  playable = true,
+  title,
+}: {
+  matchId: string;
+  playable?: boolean;
+  title?: string;
+}): ReactElement | null {
   const { t } = useTranslation('video');
   const dates = useDates();
   const local = useLocalRecordings(matchId);

@@ -6,7 +6,11 @@ import { keepTake } from '@/lib/recordingFiles';
 import type { Take } from '@/lib/recordStream';
 
 export type Recorder = { start: (id: string) => Take };
-export type RecorderViewProps = { capture: Capture; onReady: (recorder: Recorder | null) => void; onProblem: (problem: CameraProblem) => void };
+export type RecorderViewProps = {
+  capture: Capture;
+  onReady: (recorder: Recorder | null) => void;
+  onProblem: (problem: CameraProblem) => void;
+};
 
 function recorderOf(camera: CameraView): Recorder {
   return {

@@ -34,7 +34,8 @@ export function RecordingPlayer({ recording }: { recording: Playback }): ReactEl
   const [link, setLink] = useState<{ url?: string; error?: unknown; unplayable?: true } | null>(null);
   const recordingId = recording.id;
   useEffect(() => {
-    if (!link) request('POST /recordings/:recordingId/link', { params: { recordingId } }).then(setLink, (error: unknown) => setLink({ error }));
+    if (!link)
+      request('POST /recordings/:recordingId/link', { params: { recordingId } }).then(setLink, (error: unknown) => setLink({ error }));
   }, [link, recordingId]);
   const retry = (): void => setLink(null);
 

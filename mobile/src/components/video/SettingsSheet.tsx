@@ -32,20 +32,25 @@ function Swatches({ label, value, onChange }: { label: string; value: string; on
   );
 }
 
-export function SettingsSheet({ settings, change, error, busy, onClose }: SettingsControl & { busy: boolean; onClose: () => void }): ReactElement {
+export function SettingsSheet({
+  settings,
+  change,
+  error,
+  busy,
+  onClose,
+}: SettingsControl & { busy: boolean; onClose: () => void }): ReactElement {
   const { t } = useTranslation('video');
   const { data: support } = useVideoSupportQuery();
   const positions = (['top', 'bottom'] as const).map((value) => ({ value, label: t(`settings.${value}`) }));
   return (
     <Sheet visible title={t('settings.title')} onClose={onClose}>
-      <Labelled label={t('settings.position')}>
-        <ChipGroup
-          label={t('settings.position')}
-          options={positions}
-          value={settings.overlayPosition}
-          onChange={(overlayPosition) => change({ overlayPosition })}
-        />
-      </Labelled>
+      <ChipGroup
+        label={t('settings.position')}
+        options={positions}
+        value={settings.overlayPosition}
+        onChange={(overlayPosition) => change({ overlayPosition })}
+      />
+
       {TEAMS.map((team) => (
         <Swatches
           key={team}
@@ -58,9 +63,13 @@ export function SettingsSheet({ settings, change, error, busy, onClose }: Settin
         <Text variant="caption">{t('settings.locked')}</Text>
       ) : (
         <>
-          <Labelled label={t('settings.resolution')}>
-            <ChipGroup label={t('settings.resolution')} options={RESOLUTIONS} value={settings.resolution} onChange={(resolution) => change({ resolution })} />
-          </Labelled>
+          <ChipGroup
+            label={t('settings.resolution')}
+            options={RESOLUTIONS}
+            value={settings.resolution}
+            onChange={(resolution) => change({ resolution })}
+          />
+
           <Rows>
             <SwitchRow label={t('settings.audio')} value={settings.audio} onChange={(audio) => change({ audio })} />
           </Rows>
@@ -68,7 +77,11 @@ export function SettingsSheet({ settings, change, error, busy, onClose }: Settin
       )}
       {support && (
         <Text variant="caption">
-          {t('settings.limits', { max: gigabytes(support.maxBytes), used: gigabytes(support.usedBytes), quota: gigabytes(support.quotaBytes) })}
+          {t('settings.limits', {
+            max: gigabytes(support.maxBytes),
+            used: gigabytes(support.usedBytes),
+            quota: gigabytes(support.quotaBytes),
+          })}
         </Text>
       )}
       <ErrorNotice error={error} onRetry={() => change({})} />

@@ -30,7 +30,13 @@ function Streaming({ onShare, ...props }: Props): ReactElement {
   };
   const action = (
     <>
-      <Button grow variant={busy ? 'danger' : 'lime'} label={t(busy ? 'stream.stop' : 'stream.start')} disabled={!camera} onPress={toggle} />
+      <Button
+        grow
+        variant={busy ? 'danger' : 'lime'}
+        label={t(busy ? 'stream.stop' : 'stream.start')}
+        disabled={!camera}
+        onPress={toggle}
+      />
       <IconButton onDark large icon="share-outline" label={t('scoring:scorer.share')} onPress={onShare} />
     </>
   );

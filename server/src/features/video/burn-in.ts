@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { mkdir, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { constants, setPriority } from 'node:os';
 import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
@@ -45,8 +45,10 @@ export function createBurner(parts: Parts): Burner {
       await mkdir(work);
       await convert(row, work, ['-frames:v', '1', 'frame.png'], stopping);
       await writeFile(join(work, 'score.ass'), fittedTo(await sharp(join(work, 'frame.png')).metadata(), row.burnScript ?? ''));
+      const maxBytes = row.sizeBytes * 4 + 1e8;
       const filters = 'crop=trunc(iw/2)*2:trunc(ih/2)*2,ass=score.ass';
-      await convert(row, work, ['-vf', filters, ...ENCODING, '-fs', `${row.sizeBytes * 4 + 1e8}`, BURNED_IN_FILE], stopping);
+      await convert(row, work, ['-vf', filters, ...ENCODING, '-fs', `${maxBytes}`, BURNED_IN_FILE], stopping);
+      if ((await stat(join(work, BURNED_IN_FILE))).size >= maxBytes) throw new Error('The copy was cut off at its size limit');
       await rename(join(work, BURNED_IN_FILE), join(folderOf(parts, row), BURNED_IN_FILE));
     } finally {
       await rm(work, { recursive: true, force: true });

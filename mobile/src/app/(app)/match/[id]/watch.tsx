@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { LiveBoard } from '@/components/scoring/LiveBoard';
 import { LiveScreen } from '@/components/scoring/LiveScreen';
 import { Button, EmptyState } from '@/components/ui';
+import { LiveVideo } from '@/components/video/LiveVideo';
 import { useFriendsMatch } from '@/store/scoring-live';
 
 function FriendsMatch({ id }: { id: string }): ReactElement {
@@ -14,7 +15,9 @@ function FriendsMatch({ id }: { id: string }): ReactElement {
     <LiveScreen live={live} missing={hidden} back>
       {(match) => (
         <>
-          <LiveBoard match={match} cutOff={live.cutOff} />
+          <LiveBoard match={match} cutOff={live.cutOff}>
+            <LiveVideo source={{ matchId: id }} match={match} />
+          </LiveBoard>
           {match.state !== 'live' && <Button variant="lime" label={t('viewer.details')} onPress={() => router.replace(`/match/${id}`)} />}
         </>
       )}

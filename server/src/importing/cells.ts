@@ -2,6 +2,7 @@
 import { TZDate } from '@date-fns/tz';
 import { isExists } from 'date-fns/isExists';
 import { z } from 'zod';
+import { fold } from './text';
 
 type Cell<Value> = z.ZodType<Value, string>;
 
@@ -69,4 +70,12 @@ export function moment(timeZone: string, dayMeans: 'start' | 'end' = 'start'): C
     if (!isExists(...calendarDay) || hours > 23 || minutes > 59 || seconds > 59) return undefined;
     return new Date(+new TZDate(...calendarDay, hours, minutes, seconds, timeZone));
   });
+}
+
+/** One of a few values, each under its own name or another spelling, in any case and with or without accents. */
+export function oneOf<Value extends string>(spellings: Record<Value, string[]>): Cell<Value> {
+  const values = Object.keys(spellings) as Value[];
+  return cell(`one of ${values.join(', ')}`, (text) =>
+    values.find((value) => [value, ...spellings[value]].some((spelling) => fold(spelling) === fold(text))),
+  );
 }

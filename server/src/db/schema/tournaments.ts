@@ -1,6 +1,6 @@
 import type { RegistrationState } from '@padel/contract';
 import { boolean, date, index, numeric, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
-import { personalTo, users } from './accounts';
+import { outlivesAccount, personalTo } from './accounts';
 import { instant, randomId } from './columns';
 
 export const tournaments = pgTable(
@@ -37,7 +37,7 @@ export const registrations = pgTable(
       .notNull()
       .references(() => tournaments.id, { onDelete: 'cascade' }),
     userId: personalTo().notNull(),
-    partnerId: uuid().references(() => users.id),
+    partnerId: outlivesAccount(),
     state: text().$type<RegistrationState>().notNull(),
     createdAt: instant().notNull(),
   },

@@ -1,3 +1,54 @@
 import type en from '../en/rackets';
 
-export default {} satisfies typeof en;
+export default {
+  title: 'Schläger',
+  pitch: 'Finden, vergleichen und merken',
+  tab: { catalogue: 'Katalog', quiz: 'Quiz', own: 'Meine' },
+  search: 'Marke oder Modell suchen',
+  nothing: { title: 'Kein Schläger gefunden', message: 'Versuch es mit weniger Wörtern oder nur mit der Marke.' },
+  fact: { year: 'Jahr', weight: 'Gewicht', shape: 'Form', balance: 'Balance', hardness: 'Härte' },
+  shape: { all: 'Alle', round: 'Rund', teardrop: 'Tropfen', diamond: 'Diamant' },
+  balance: { low: 'Niedrig', medium: 'Mittel', high: 'Hoch' },
+  grams: '{{weightG}} g',
+  hardnessValue: '{{hardness}}/10',
+  hardnessEstimate: '{{hardness}}/10 (geschätzt)',
+  source: {
+    starter: 'Von einem Sprachmodell aus Shop-Angaben zusammengestellt. Die Härte ist geschätzt, frag also vor dem Kauf beim Hersteller nach.',
+    csv: 'Aus der eigenen Liste dieses Servers.',
+  },
+  compare: { title: 'Vergleich', pick: '{{name}} vergleichen', open: '{{number}} vergleichen', oneMore: 'Wähle noch einen', full: 'Du kannst drei Schläger auf einmal vergleichen.' },
+  own: {
+    none: 'Noch keine Schläger',
+    noneHint: 'Füge deinen hinzu, dann beginnen neue Matches damit.',
+    browse: 'Katalog öffnen',
+    add: 'Zu meinen Schlägern',
+    remove: 'Aus meinen Schlägern entfernen',
+    kept: 'Einer von deinen',
+    default: 'Standard',
+    makeDefault: 'Als Standard wählen',
+    defaultHint: 'Neue Matches beginnen mit deinem Standardschläger.',
+  },
+  picker: { label: 'Schläger', none: 'Kein Schläger' },
+  quiz: {
+    question: { experience: 'Wie viel Erfahrung hast du?', style: 'Wovon willst du mehr?', weight: 'Welches Gewicht liegt dir?', arm: 'Probleme mit Ellbogen oder Schulter?' },
+    answer: {
+      beginner: 'Wenig', intermediate: 'Etwas', advanced: 'Viel',
+      control: 'Kontrolle', allround: 'Beides', power: 'Power',
+      light: 'Leicht', medium: 'Mittel', heavy: 'Schwer',
+      fine: 'Nein', sensitive: 'Ja',
+    },
+    hint: 'Beantworte alle vier Fragen, dann siehst du drei passende Schläger.',
+    results: 'Das passt zu dir',
+  },
+  reason: {
+    forgiving: 'Der runde Kopf hat einen großen Sweetspot und verzeiht Fehler.',
+    versatile: 'Die Tropfenform bringt Power, ohne Kontrolle zu kosten.',
+    powerful: 'Die Diamantform holt beim Smash am meisten heraus.',
+    nimble: 'Die niedrige Balance macht ihn wendig.',
+    headHeavy: 'Die hohe Balance gibt Überkopfschlägen Wucht.',
+    soft: 'Er ist weich, schont den Arm und hilft bei langsamen Schwüngen.',
+    firm: 'Er ist hart und belohnt einen schnellen, sauberen Schwung.',
+    weight: 'Das Gewicht entspricht deinem Wunsch.',
+  },
+  errors: { too_many_rackets: 'Deine Liste ist voll. Entferne zuerst einen Schläger.' },
+} satisfies typeof en;

@@ -1,1 +1,42 @@
-export default {};
+export default {
+  title: 'Tournaments',
+  one: 'Tournament',
+  pitch: 'Austria’s official calendar',
+  search: 'Search name, category or venue',
+  filter: { label: 'Show', all: 'All', mine: 'My entries' },
+  send: 'Send to a friend',
+  standing: { open: 'Open', soon: 'Soon', closed: 'Closed', withdrawn: 'Withdrawn', submitted: 'Submitted', confirmed: 'Confirmed', rejected: 'Rejected' },
+  action: { open: 'Register', soon: 'Registration opens later', closed: 'Registration closed', withdrawn: 'Registration closed' },
+  withdrawn: 'The federation has taken this tournament off its site. Ask the organiser whether it takes place.',
+  empty: {
+    all: { title: 'No tournaments listed', message: 'This server knows of none coming up. The federation’s site has the full calendar.' },
+    search: { title: 'No tournament found', message: 'Try fewer words, or only the town.' },
+    mine: { title: 'No entries yet', message: 'Tournaments that you register for appear here.' },
+    visit: 'Open the federation’s site',
+  },
+  austriaOnly: { title: 'For players in Austria', message: 'Tournaments show when the country in your profile is Austria.' },
+  fact: { start: 'Start', end: 'End', venue: 'Venue', category: 'Category', apn: 'APN range', opens: 'Register from', deadline: 'Register by', fee: 'Fee', feeUnknown: 'Ask the organiser', page: 'Tournament page' },
+  entry: {
+    title: 'Your entry',
+    register: 'Register',
+    explain: 'We note your entry and open the federation’s page. You’re only registered once you complete it there.',
+    explainNoPage: 'We note your entry. You’re only registered once you complete it with the federation.',
+    partner: 'Partner',
+    noPartner: 'Remove partner',
+    alone: 'None',
+    openPage: 'Open page',
+    forget: 'Remove entry',
+    forgetHint: 'This removes it from the app only. To withdraw, also sign off on the federation’s site.',
+    state: {
+      submitted: 'Noted here. Complete your entry on the federation’s site to get a place.',
+      confirmed: 'The federation has confirmed your entry.',
+      rejected: 'The federation has rejected your entry.',
+    },
+  },
+  source: { federation: 'From the Austrian Padel Union’s site.', csv: 'From this server’s own list.', sample: 'A made-up sample.' },
+  errors: {
+    registration_closed: 'Registration for this tournament has closed.',
+    registration_not_open: 'Registration hasn’t opened yet.',
+    partner_not_friend: 'Your partner must be one of your friends.',
+  },
+};

@@ -477,7 +477,7 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_host_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "registrations" ADD CONSTRAINT "registrations_tournament_id_tournaments_id_fk" FOREIGN KEY ("tournament_id") REFERENCES "public"."tournaments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "registrations" ADD CONSTRAINT "registrations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "registrations" ADD CONSTRAINT "registrations_partner_id_users_id_fk" FOREIGN KEY ("partner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "registrations" ADD CONSTRAINT "registrations_partner_id_users_id_fk" FOREIGN KEY ("partner_id") REFERENCES "public"."users"("id") ON DELETE restrict ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "added_venues" ADD CONSTRAINT "added_venues_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "added_venues" ADD CONSTRAINT "added_venues_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "court_slots" ADD CONSTRAINT "court_slots_feed_id_venue_feeds_id_fk" FOREIGN KEY ("feed_id") REFERENCES "public"."venue_feeds"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -513,7 +513,6 @@ CREATE INDEX "set_aside_taps_by_match" ON "set_aside_taps" USING btree ("match_i
 CREATE INDEX "play_requests_by_position" ON "play_requests" USING btree ("lat","lng");--> statement-breakpoint
 CREATE INDEX "play_requests_by_user" ON "play_requests" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "notifications_inbox" ON "notifications" USING btree ("user_id","position");--> statement-breakpoint
-CREATE INDEX "rackets_by_source" ON "rackets" USING btree ("source");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_default_racket" ON "user_rackets" USING btree ("user_id") WHERE is_default;--> statement-breakpoint
 CREATE INDEX "session_invites_by_user" ON "session_invites" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_by_start" ON "sessions" USING btree ("state","start_at");--> statement-breakpoint

@@ -4,6 +4,7 @@ import type { MatchSetup, SetupPlayer } from '@padel/sync';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { cache } from '@/lib/storage';
+import { useDefaultRacket } from './rackets';
 import { useSyncEngine } from './scoring-engine';
 import { useMe } from './session';
 
@@ -47,9 +48,10 @@ function nextSetup(me: Me, last: Remembered | null): SetupForm {
 /** What New match opens with. `ready` is false for the moment it takes to read the last set-up. */
 export function useNextSetup(): { setup: SetupForm; ready: boolean } {
   const me = useMe();
+  const racket = useDefaultRacket();
   const [last, setLast] = useState<Remembered | null>();
   useFocusEffect(useCallback(() => void cache.read<Remembered>(me.id, NAME).then(setLast), [me.id]));
-  return { setup: nextSetup(me, last ?? null), ready: last !== undefined };
+  return { setup: { ...nextSetup(me, last ?? null), ...(racket && { racket }) }, ready: last !== undefined };
 }
 
 /** Starts the match with all four `players` and remembers the form. Resolves to its id, or to null if it could not be stored. */

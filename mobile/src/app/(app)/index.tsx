@@ -5,8 +5,10 @@ import { HomeHeader } from '@/components/home/HomeHeader';
 import { HomeTiles } from '@/components/home/HomeTiles';
 import { LevelCard } from '@/components/level/LevelCard';
 import { InboxButton } from '@/components/notifications/InboxButton';
+import { RacketsCard } from '@/components/rackets/RacketsCard';
 import { HomeHero } from '@/components/scoring/HomeHero';
 import { SyncNotice } from '@/components/sync/SyncNotice';
+import { TournamentsCard } from '@/components/tournaments/TournamentsCard';
 import { Screen } from '@/components/ui';
 import { useFriendRequestCount } from '@/store/friends';
 
@@ -26,6 +28,8 @@ export default function Home(): ReactElement {
       <LevelCard />
       <LastMatch />
       <PlayingNow />
+      <TournamentsCard />
+      <RacketsCard />
     </Screen>
   );
 }

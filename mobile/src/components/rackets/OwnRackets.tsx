@@ -12,12 +12,22 @@ export function OwnRackets({ toggle, onBrowse }: { toggle: CompareToggle; onBrow
     <QueryView query={query}>
       {({ items }) =>
         items.length === 0 ? (
-          <EmptyState icon="tennisball-outline" title={t('own.none')} message={t('own.noneHint')} action={{ label: t('own.browse'), onPress: onBrowse }} />
+          <EmptyState
+            icon="tennisball-outline"
+            title={t('own.none')}
+            message={t('own.noneHint')}
+            action={{ label: t('own.browse'), onPress: onBrowse }}
+          />
         ) : (
           <>
             <Rows>
               {items.map((racket) => (
-                <RacketRow key={racket.id} racket={racket} actions={toggle(racket)} {...(racket.isDefault && { detail: <Tag label={t('own.default')} /> })} />
+                <RacketRow
+                  key={racket.id}
+                  racket={racket}
+                  actions={toggle(racket)}
+                  {...(racket.isDefault && { detail: <Tag label={t('own.default')} /> })}
+                />
               ))}
             </Rows>
             <Text variant="caption">{t('own.defaultHint')}</Text>

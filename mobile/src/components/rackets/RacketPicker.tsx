@@ -28,7 +28,9 @@ function RacketSheet({ value, onChange, onClose }: Choice & { onClose: () => voi
         query={showsOwn ? undefined : catalogue}
         items={showsOwn ? own : undefined}
         keyOf={({ id }) => id}
-        renderItem={(racket) => <RacketRow racket={racket} role="radio" checked={racket.id === value?.id} onPress={() => pick(forMatch(racket))} />}
+        renderItem={(racket) => (
+          <RacketRow racket={racket} role="radio" checked={racket.id === value?.id} onPress={() => pick(forMatch(racket))} />
+        )}
         empty={<EmptyState icon="search" title={t('nothing.title')} message={t('nothing.message')} />}
       />
     </Sheet>

@@ -9,7 +9,12 @@ export function RacketsCard(): ReactElement {
   const racket = useDefaultRacket();
   return (
     <Rows>
-      <Row leading={<IconDisc square icon="tennisball-outline" />} label={t('title')} detail={racket?.name ?? t('pitch')} onPress={() => router.push('/rackets')} />
+      <Row
+        leading={<IconDisc square icon="tennisball-outline" />}
+        label={t('title')}
+        detail={racket?.name ?? t('pitch')}
+        onPress={() => router.push('/rackets')}
+      />
     </Rows>
   );
 }

@@ -5,6 +5,7 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { LevelStakes, StakesTag } from '@/components/level/LevelStakes';
+import { RacketPicker } from '@/components/rackets/RacketPicker';
 import { Button, Column, Inline, Notice, Row, Rows, Screen, Section, Text } from '@/components/ui';
 import { VenuePicker } from '@/components/venues/VenuePicker';
 import { joinFacts } from '@/lib/format';
@@ -29,6 +30,9 @@ export function NewMatchForm({ initial }: { initial: SetupForm }): ReactElement 
   const { field: players } = useController({ control, name: 'players' });
   const { field: firstServer } = useController({ control, name: 'firstServer' });
   const { field: venue } = useController({ control, name: 'venue' });
+  // The default racket may arrive after the form has opened, and holds until the player picks another.
+  const [pickedRacket, setPickedRacket] = useState<SetupForm['racket']>();
+  const racket = pickedRacket === undefined ? initial.racket : pickedRacket;
 
   const seats = refreshSeats(players.value, [me, ...friends]);
   const lineUp = fillSeats(seats, t);
@@ -37,7 +41,7 @@ export function NewMatchForm({ initial }: { initial: SetupForm }): ReactElement 
   const { format, setsToWin, deuceRule } = rules.value;
 
   const start = handleSubmit(async (form) => {
-    const id = await begin(form, lineUp);
+    const id = await begin({ ...form, racket }, lineUp);
     if (id) router.replace(`/match/${id}/score`);
     else setError('root', { message: t('setup.notStored') });
   });
@@ -84,6 +88,7 @@ export function NewMatchForm({ initial }: { initial: SetupForm }): ReactElement 
           onPress={() => setPickingServer(true)}
         />
         <VenuePicker value={venue.value} onChange={venue.onChange} />
+        <RacketPicker value={racket} onChange={setPickedRacket} />
       </Rows>
       {pickingServer && (
         <ServerSheet

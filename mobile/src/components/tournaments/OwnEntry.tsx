@@ -18,7 +18,12 @@ export function OwnEntry({ tournament, onChange }: { tournament: Tournament; onC
     <Section title={t('entry.title')}>
       <Notice tone={STANDING_TONES[state]} text={t(`entry.state.${state}`)} action={complete} />
       <Rows>
-        <Row icon="people-outline" label={t('entry.partner')} value={partner?.displayName ?? t('entry.alone')} onPress={entries === 'open' ? onChange : undefined} />
+        <Row
+          icon="people-outline"
+          label={t('entry.partner')}
+          value={partner?.displayName ?? t('entry.alone')}
+          onPress={entries === 'open' ? onChange : undefined}
+        />
         <Row danger icon="trash-outline" label={t('entry.forget')} onPress={() => setAsking(true)} />
       </Rows>
       <ConfirmSheet

@@ -39,7 +39,14 @@ export function RegisterSheet({ tournament, onClose }: { tournament: Tournament;
         />
       </Rows>
       <ErrorNotice error={error} />
-      <PlayerPicker visible={picking} title={t('entry.partner')} guests={false} offerMe={false} onPick={setPartner} onClose={() => setPicking(false)} />
+      <PlayerPicker
+        visible={picking}
+        title={t('entry.partner')}
+        guests={false}
+        offerMe={false}
+        onPick={setPartner}
+        onClose={() => setPicking(false)}
+      />
     </ConfirmSheet>
   );
 }

@@ -8,8 +8,10 @@ import { noonOf } from './standing';
 export function TournamentFacts({ tournament }: { tournament: Tournament }): ReactElement {
   const { t } = useTranslation('tournaments');
   const dates = useDates();
-  const { startDate, startAt, endDate, venue, category, apnRange, entries, registrationOpensAt, registrationDeadline, fee, url } = tournament;
-  const price = fee === null ? t('fact.feeUnknown') : new Intl.NumberFormat(dates.locale, { style: 'currency', currency: 'EUR' }).format(fee);
+  const { startDate, startAt, endDate, venue, category, apnRange, entries, registrationOpensAt, registrationDeadline, fee, url } =
+    tournament;
+  const price =
+    fee === null ? t('fact.feeUnknown') : new Intl.NumberFormat(dates.locale, { style: 'currency', currency: 'EUR' }).format(fee);
   return (
     <Rows>
       <Row label={t('fact.start')} value={startAt ? dates.dayAndTime(startAt) : dates.day(noonOf(startDate))} />

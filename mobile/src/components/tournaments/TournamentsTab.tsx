@@ -41,7 +41,15 @@ export function TournamentsTab(): ReactElement {
             onPress={() => router.push(`/tournament/${tournament.id}`)}
           />
         )}
-        empty={<EmptyState icon="trophy-outline" tone="violet" title={t(`empty.${emptiness}.title`)} message={t(`empty.${emptiness}.message`)} action={visitFederation} />}
+        empty={
+          <EmptyState
+            icon="trophy-outline"
+            tone="violet"
+            title={t(`empty.${emptiness}.title`)}
+            message={t(`empty.${emptiness}.message`)}
+            action={visitFederation}
+          />
+        }
       />
     </>
   );

@@ -25,6 +25,7 @@ export { Labelled } from './Labelled';
 export { Column, Inline } from './Layout';
 export { List } from './List';
 export { Notice } from './Notice';
+export { openLink } from './openLink';
 export { grounds } from './paints';
 export { QrCode } from './QrCode';
 export { QueryView, type QueryState } from './QueryView';

@@ -1,14 +1,12 @@
 import type { VenueDetail } from '@padel/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet } from 'react-native';
-import { CourtDrawing, FigureTile, Inline, Row, Rows, toastError } from '@/components/ui';
+import { StyleSheet } from 'react-native';
+import { CourtDrawing, FigureTile, Inline, openLink, Row, Rows } from '@/components/ui';
 import { directionsUrl } from '@/lib/maps';
 import { useNow } from './useNow';
 
 const UNKNOWN = '–';
-
-const open = (url: string): void => void Linking.openURL(url).catch(toastError);
 
 export function VenueFacts({ venue }: { venue: VenueDetail }): ReactElement {
   const { t } = useTranslation('venues');
@@ -32,14 +30,14 @@ export function VenueFacts({ venue }: { venue: VenueDetail }): ReactElement {
         />
       </Inline>
       <Rows>
-        <Row role="link" icon="map-outline" label={address ?? t('detail.map')} onPress={() => open(directionsUrl(venue))} />
+        <Row role="link" icon="map-outline" label={address ?? t('detail.map')} onPress={() => openLink(directionsUrl(venue))} />
         {!!bookingUrl && (
           <Row
             role="link"
             icon="open-outline"
             label={t('detail.book')}
             detail={new URL(bookingUrl).hostname}
-            onPress={() => open(bookingUrl)}
+            onPress={() => openLink(bookingUrl)}
           />
         )}
       </Rows>

@@ -16,9 +16,14 @@ export default function RacketScreen(): ReactElement {
   const [drop, dropping] = useDropRacketMutation();
   const racket = query.currentData;
 
-  const keepIt = (): void => void keep({ params, body: own ? { isDefault: true } : {} }).unwrap().catch(toastError);
+  const keepIt = (): void =>
+    void keep({ params, body: own ? { isDefault: true } : {} })
+      .unwrap()
+      .catch(toastError);
   const dropIt = (): void => void drop({ params }).unwrap().catch(toastError);
-  const footer = racket && !own?.isDefault && <Button grow label={t(own ? 'own.makeDefault' : 'own.add')} loading={keeping.isLoading} onPress={keepIt} />;
+  const footer = racket && !own?.isDefault && (
+    <Button grow label={t(own ? 'own.makeDefault' : 'own.add')} loading={keeping.isLoading} onPress={keepIt} />
+  );
   return (
     <Screen title={racket?.model ?? t('picker.label')} subtitle={racket?.brand} footer={footer}>
       <QueryView query={query}>

@@ -7,6 +7,7 @@ import { LevelCard } from '@/components/level/LevelCard';
 import { InboxButton } from '@/components/notifications/InboxButton';
 import { RacketsCard } from '@/components/rackets/RacketsCard';
 import { HomeHero } from '@/components/scoring/HomeHero';
+import { NextSession } from '@/components/sessions/NextSession';
 import { SyncNotice } from '@/components/sync/SyncNotice';
 import { TournamentsCard } from '@/components/tournaments/TournamentsCard';
 import { Screen } from '@/components/ui';
@@ -26,6 +27,7 @@ export default function Home(): ReactElement {
       <SyncNotice />
       <HomeTiles friendRequests={friendRequests} />
       <LevelCard />
+      <NextSession />
       <LastMatch />
       <PlayingNow />
       <TournamentsCard />

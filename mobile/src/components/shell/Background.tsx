@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { NotificationRunner } from '@/components/notifications/NotificationRunner';
+import { ReminderRunner } from '@/components/sessions/ReminderRunner';
 import { SyncRunner } from '@/components/sync/SyncRunner';
 import { useMeQuery } from '@/store/session';
 
@@ -10,6 +11,7 @@ export function Background(): ReactElement {
     <>
       <SyncRunner />
       <NotificationRunner />
+      <ReminderRunner />
     </>
   );
 }

@@ -1,1 +1,30 @@
-export default {};
+export default {
+  title: 'Find players',
+  new: 'New request',
+  emptyTitle: 'Short of a player?',
+  emptyMessage: 'Say when and where you want to play, and see who fits your level.',
+  noOffers: 'Nobody fits yet. Players show here as soon as they do.',
+  accept: 'Accept',
+  acceptName: 'Accept {{name}}',
+  cancel: 'Cancel request',
+  km: '{{km}} km',
+  levels: 'Level {{min}}–{{max}}',
+  form: {
+    from: 'From',
+    to: 'Until',
+    windowInvalid: 'Choose an end in the future, after the start and within 31 days of it.',
+    place: 'Near',
+    orVenue: 'Or choose a venue',
+    placeHint: 'Other players never see where you are.',
+    placeMissing: 'Choose a city, your location or a venue.',
+    radius: 'Radius',
+    levelMin: 'Lowest level',
+    levelMax: 'Highest level',
+    levelsReversed: 'The highest level can’t be below the lowest.',
+    post: 'Post request',
+  },
+  errors: {
+    request_gone: 'That request is no longer open.',
+    too_many_play_requests: 'You have five open requests. Cancel one first.',
+  },
+};

@@ -22,7 +22,7 @@ test('acceptance 11 Tournaments are hidden for DE and listed for AT', async ({ o
     await expect(page.getByRole('tab', { name: 'Sessions' })).toBeVisible();
     await expect(tab).toBeHidden();
 
-    await lena.call('PATCH /me', { body: { country: 'AT' } });
+    await lena.api('PATCH /me', { body: { country: 'AT' } });
     await page.reload();
     await tab.click();
     await expect(button('Open the federation’s site')).toBeVisible();
@@ -87,7 +87,7 @@ test('a player compares rackets, takes the quiz and plays with the one they keep
   await screenshot(page, 'racket');
   await expectAccessible(page);
 
-  const [{ model }] = (await lena.call('GET /me/rackets')).items;
+  const [{ model }] = (await lena.api('GET /me/rackets')).items;
   await page.goto('/match/new');
   await expect(button(/^Racket/)).toContainText(model);
   await page.getByRole('button', { name: 'Start', exact: true }).click();

@@ -3,14 +3,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PlayersTab } from '@/components/matchmaking/PlayersTab';
 import { SessionsTab } from '@/components/sessions/SessionsTab';
+import { TournamentsTab } from '@/components/tournaments/TournamentsTab';
 import { Button, Screen, Segmented } from '@/components/ui';
+import { useSeesTournaments } from '@/store/tournaments';
 
-const TABS = ['sessions', 'players'] as const;
+const TABS = ['sessions', 'players', 'tournaments'] as const;
 
 export default function Play(): ReactElement {
   const { t } = useTranslation(['sessions', 'matchmaking']);
   const params = useLocalSearchParams();
-  const tabs = TABS;
+  const tabs = useSeesTournaments() ? TABS : TABS.filter((name) => name !== 'tournaments');
   const tab = tabs.find((name) => name === params.tab) ?? 'sessions';
   const options = tabs.map((value) => ({ value, label: t(`tabs.${value}`) }));
   const footer =
@@ -24,6 +26,7 @@ export default function Play(): ReactElement {
       <Segmented label={t('play')} options={options} value={tab} onChange={(name) => router.setParams({ tab: name })} />
       {tab === 'sessions' && <SessionsTab />}
       {tab === 'players' && <PlayersTab />}
+      {tab === 'tournaments' && <TournamentsTab />}
     </Screen>
   );
 }

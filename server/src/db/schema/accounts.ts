@@ -1,7 +1,7 @@
 import type { DeviceKind, NotificationType } from '@padel/contract';
 import type { DeuceRule, Format } from '@padel/rules';
 import { bigint, index, integer, jsonb, pgTable, smallint, text, uuid } from 'drizzle-orm/pg-core';
-import { bytes, instant, randomId } from './columns';
+import { bytes, instant, randomId, type UuidColumn } from './columns';
 import { nameWords } from './name-words';
 
 /** A deleted account keeps its row, emptied, so that nobody else's level moves. */
@@ -31,8 +31,8 @@ export const users = pgTable(
 );
 
 /** Account deletion reads its rules from these two: it removes the rows of the first kind and keeps the second. */
-export const personalTo = () => uuid().references(() => users.id, { onDelete: 'cascade' });
-export const outlivesAccount = () => uuid().references(() => users.id, { onDelete: 'restrict' });
+export const personalTo = (): UuidColumn => uuid().references(() => users.id, { onDelete: 'cascade' });
+export const outlivesAccount = (): UuidColumn => uuid().references(() => users.id, { onDelete: 'restrict' });
 
 export const devices = pgTable(
   'devices',

@@ -1,9 +1,9 @@
 import type { DeviceKind, MatchState, SetAsideTaps } from '@padel/contract';
 import type { DeuceRule, Format, Pairing, ServePick, Slot, Team } from '@padel/rules';
-import { sql } from 'drizzle-orm';
+import { sql, type NotNull } from 'drizzle-orm';
 import { boolean, index, integer, jsonb, pgTable, primaryKey, smallint, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { outlivesAccount, personalTo } from './accounts';
-import { instant, randomId } from './columns';
+import { instant, randomId, type UuidColumn } from './columns';
 import { rackets } from './rackets';
 import { venues } from './venues';
 
@@ -46,7 +46,7 @@ export const matches = pgTable(
   ],
 );
 
-export const partOfMatch = () =>
+export const partOfMatch = (): NotNull<UuidColumn> =>
   uuid()
     .notNull()
     .references(() => matches.id, { onDelete: 'cascade' });

@@ -31,6 +31,7 @@ test('acceptance 08 an invitee who said yes is reminded 30 minutes before the st
 
 test('a session is planned, joined by link, edited and cancelled', async ({ signUp, openAs }) => {
   const [lena, ana] = [await signUp('Lena Berger'), await signUp('Ana Ruiz')];
+  await befriend(lena, ana);
   const hers = await openAs(lena, '/play');
   await button(hers, 'Plan a session').click();
   await button(hers, 'Create session').click();

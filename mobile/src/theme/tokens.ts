@@ -32,6 +32,8 @@ export const colors = {
   nightRaised: '#14261F',
 
   scrim: 'rgba(12, 26, 22, 0.55)',
+  /** Keeps text readable on a white photo. */
+  photoScrim: 'rgba(7, 19, 15, 0.72)',
   glass: 'rgba(255, 255, 255, 0.16)',
   courtLine: 'rgba(255, 255, 255, 0.35)',
   courtLineOnTint: 'rgba(12, 106, 87, 0.25)',

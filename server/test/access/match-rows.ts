@@ -66,6 +66,10 @@ export const matchRows: Rows = {
   'GET /matches/:id/dispute': [PLAYERS, shared()],
   'POST /matches/:id/dispute': [['player'], async (scene) => ({ params: { id: (await scene.endedMatch(true)).id } })],
 
+  'PUT /matches/:id/workout': [andWatch(PLAYERS), shared({ durationSec: 3600, kcal: 520, avgHr: 131, maxHr: 172, healthSampleId: 'A' })],
+  'GET /matches/:id/workout': [andWatch(PLAYERS), shared()],
+  'GET /me/due-workouts': [SIGNED_IN],
+
   'GET /me/level': [SIGNED_IN],
   'GET /me/level-history': [SIGNED_IN, () => ({ query: { cursor: '' } })],
   'GET /me/level-form': [SIGNED_IN],

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PlayedWith } from '@/components/friends/PlayedWith';
 import { SeatInvites } from '@/components/friends/SeatInvites';
+import { WorkoutCard } from '@/components/health/WorkoutCard';
 import { LevelChange } from '@/components/level/LevelChange';
 import { teamName } from '@/components/scoring/format';
 import { Standings } from '@/components/scoring/Standings';
@@ -30,6 +31,7 @@ type Props = { match: Match; points: LoggedPoint[] | null; view: ScorerView; jus
 export function Summary({ match, points, view, justEnded }: Props): ReactElement {
   const { t } = useTranslation('history');
   const { t: common } = useTranslation();
+  const { t: health } = useTranslation('health');
   const me = useMe();
   const journal = useJournal(match, view);
   const standpoint = standpointOf(match, me.id);
@@ -50,12 +52,12 @@ export function Summary({ match, points, view, justEnded }: Props): ReactElement
     if (justEnded) router.dismissTo('/');
     else goBack();
   };
-  const edit = async (): Promise<void> => {
-    if (await journal.save()) router.push(`/match/${match.id}/edit`);
+  const open = async (page: 'edit' | 'photo'): Promise<void> => {
+    if (await journal.save()) router.push(`/match/${match.id}/${page}`);
   };
 
   const editButton = isOwner && !isLive && (
-    <IconButton onDark icon="create-outline" label={t('summary.edit')} onPress={() => void edit()} />
+    <IconButton onDark icon="create-outline" label={t('summary.edit')} onPress={() => void open('edit')} />
   );
   const footer = isLive ? (
     <Button
@@ -64,7 +66,12 @@ export function Summary({ match, points, view, justEnded }: Props): ReactElement
       onPress={() => router.replace(`/match/${match.id}/${isPlayer ? 'score' : 'watch'}`)}
     />
   ) : (
-    canWrite && <Button grow label={common('save')} onPress={() => void save()} />
+    isPlayer && (
+      <>
+        <Button grow variant="secondary" icon="image-outline" label={health('photo.open')} onPress={() => void open('photo')} />
+        {canWrite && <Button grow label={common('save')} onPress={() => void save()} />}
+      </>
+    )
   );
 
   return (
@@ -88,6 +95,7 @@ export function Summary({ match, points, view, justEnded }: Props): ReactElement
         <MvpPicker players={match.players} value={journal.mvpSlot} onChange={isOwner && canWrite ? journal.setMvpSlot : undefined} />
       )}
       {canWrite ? <NoteField value={journal.note} onChange={journal.setNote} /> : !!match.note && <Text selectable>{match.note}</Text>}
+      {isPlayer && !isLive && !view.unsent && <WorkoutCard matchId={match.id} />}
       <AmericanoRounds match={match} records={statistics?.sets ?? []} />
       {proven && <ServeStatistics statistics={proven} sides={sides} />}
       {proven && <GameByGame match={match} sets={proven.sets} sides={sides} />}

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { WorkoutRunner } from '@/components/health/WorkoutRunner';
 import { NotificationRunner } from '@/components/notifications/NotificationRunner';
 import { ReminderRunner } from '@/components/sessions/ReminderRunner';
 import { SyncRunner } from '@/components/sync/SyncRunner';
@@ -10,6 +11,7 @@ export function Background(): ReactElement {
   return (
     <>
       <SyncRunner />
+      <WorkoutRunner />
       <NotificationRunner />
       <ReminderRunner />
     </>

@@ -1,1 +1,31 @@
-export default {};
+export default {
+  store: { ios: 'Apple Health', android: 'Health Connect' },
+  settings: {
+    title: 'Health',
+    log: 'Log matches as workouts',
+    detail: 'In {{store}}. Other players never see them.',
+    unasked: 'Turn on',
+    granted: 'On',
+    denied: 'Off',
+    unavailable: 'Needs the phone app with Apple Health or Health Connect.',
+    hint: 'Matches are saved without a workout. Allow this app to write workouts in {{store}}.',
+    open: 'Open',
+  },
+  workout: {
+    title: 'Workout · only you see this',
+    duration: 'Duration',
+    kcal: 'Calories (kcal)',
+    avgHr: 'Average heart rate',
+    maxHr: 'Highest heart rate',
+  },
+  photo: {
+    open: 'Share photo',
+    title: 'Result photo',
+    take: 'Take photo',
+    pick: 'Pick photo',
+    share: 'Share',
+    yours: 'Your photo',
+    unfinished: 'Unfinished',
+  },
+  errors: { photo_camera_denied: 'The camera is off for this app. Allow it in your phone’s settings, or pick a photo.' },
+};

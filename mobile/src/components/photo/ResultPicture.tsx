@@ -1,8 +1,9 @@
 import type { Match } from '@padel/contract';
 import { otherTeam } from '@padel/rules';
+import { Image } from 'expo-image';
 import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { playerName, resultText, teamName } from '@/components/scoring/format';
 import { Column, CourtLines, Inline, Text } from '@/components/ui';
 import { useDates } from '@/lib/dates';
@@ -11,6 +12,8 @@ import { PHOTO_SIZE } from '@/lib/resultPhoto';
 import { colors, spacing } from '@/theme';
 
 type Props = { match: Match; photo: string | null; ref: Ref<View> };
+
+const WIDEST = 420;
 
 /** The picture is for others, so it does not follow this device's text size. */
 const FIXED = { color: 'white', allowFontScaling: false } as const;
@@ -21,8 +24,10 @@ export function ResultPicture({ match, photo, ref }: Props): ReactElement {
   const dates = useDates();
   const { americano, decided, winner } = match.score;
   const side = winner ?? 'A';
+  // A multiple of 4 gives a whole height; a fraction would leave a hairline in the capture.
+  const size = { width: Math.floor(Math.min(useWindowDimensions().width - 2 * spacing.lg, WIDEST) / 4) * 4 };
   return (
-    <View ref={ref} collapsable={false} testID="result-picture" style={styles.picture}>
+    <View ref={ref} collapsable={false} testID="result-picture" style={[styles.picture, size]}>
       {photo && <Image source={{ uri: photo }} accessibilityLabel={t('photo.yours')} style={StyleSheet.absoluteFill} />}
       <View style={styles.above}>{!photo && <CourtLines />}</View>
       <Column gap="xs" style={styles.result}>
@@ -59,13 +64,7 @@ export function ResultPicture({ match, photo, ref }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  picture: {
-    width: '100%',
-    maxWidth: 420,
-    alignSelf: 'center',
-    aspectRatio: PHOTO_SIZE.width / PHOTO_SIZE.height,
-    backgroundColor: colors.green,
-  },
+  picture: { alignSelf: 'center', aspectRatio: PHOTO_SIZE.width / PHOTO_SIZE.height, backgroundColor: colors.green },
   above: { flex: 1 },
   result: { padding: spacing.lg, backgroundColor: colors.photoScrim },
 });

@@ -2,6 +2,7 @@ import type { DeviceKind, Presence, ScoreUpdate, Topic } from '@padel/contract';
 import { SyncEngine, type Clock, type EngineOptions, type Reply, type Transport } from '@padel/sync';
 import { createContext, useContext, useEffect, useState } from 'react';
 import { Platform } from 'react-native';
+import { afterPaint } from '@/lib/afterPaint';
 import { request, sessionToken, toApiError, type InputOf } from '@/lib/http';
 import { getDeviceId, newId } from '@/lib/ids';
 import { onForeground, onNetworkChange, isOnline } from '@/lib/network';
@@ -34,8 +35,11 @@ export function asReply<Data>(call: Promise<Data>): Promise<Reply<Data>> {
 }
 
 function createEngine({ token, ...setup }: EngineSetup): SyncEngine {
-  // The token is fixed, so one player's queue is never sent under the next player's name.
-  const transport: Transport = (route, input) => asReply(request(route, input as InputOf<typeof route>, { token }));
+  const transport: Transport = async (route, input) => {
+    if (route === 'POST /matches/:id/events') await afterPaint();
+    // The token is fixed, so one player's queue is never sent under the next player's name.
+    return asReply(request(route, input as InputOf<typeof route>, { token }));
+  };
   const deviceId = setup.deviceKind === 'watch' ? `${getDeviceId()}:watch` : getDeviceId();
   return new SyncEngine({ ...setup, deviceId, storage: outboxStorage, transport, clock, newId, random: Math.random });
 }

@@ -1,12 +1,17 @@
 import type { Match } from '@padel/contract';
-import { isRunning, type MatchSetup, type MatchView, type Scorer } from '@padel/sync';
-import { useEffect, useSyncExternalStore } from 'react';
+import { isRunning, type MatchSetup, type MatchView, type Scorer, type SyncEngine } from '@padel/sync';
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query/react';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useState, useSyncExternalStore } from 'react';
+import { afterPaint } from '@/lib/afterPaint';
 import { useSyncEngine } from './scoring-engine';
 
 export type { MatchSetup, MatchView, Outcome, Point } from '@padel/sync';
 
+export type ScoringActions = Pick<Scorer, 'tap' | 'undo' | 'pickServer' | 'end' | 'saveMvp' | 'saveNote'>;
+
 export type ScorerView = MatchView &
-  Pick<Scorer, 'tap' | 'undo' | 'pickServer' | 'end' | 'saveMvp' | 'saveNote'> & {
+  ScoringActions & {
     /** The match is there, or known to be missing. */
     ready: boolean;
   };
@@ -27,23 +32,56 @@ export function useStartMatch(): (setup: MatchSetup) => Promise<string | null> {
   return (setup) => engine.create(setup);
 }
 
-/** A match as this device has it, without asking the server. */
-export function useSyncView(matchId: string): MatchView {
-  const engine = useSyncEngine();
-  return useSyncExternalStore(engine.subscribe, () => engine.view(matchId));
+type Subscribe = SyncEngine['subscribe'];
+
+const unsubscribed: Subscribe = () => () => undefined;
+
+function afterEachPaint(engine: SyncEngine): Subscribe {
+  return (listener) => engine.subscribe(() => void afterPaint().then(listener));
 }
 
+/** Gives back each value with the parts that equal the last one's kept as the same objects. */
+function keepingEqualParts<Value>(): (next: Value) => Value {
+  let last: Value | undefined;
+  return (next) => (last = copyWithStructuralSharing(last, next));
+}
+
+/** Plain data picked from a match, in the frame in which it changes. It renders only when that data differs. */
+export function useMatchPart<Part>(matchId: string, pick: (view: MatchView) => Part): Part {
+  const engine = useSyncEngine();
+  const [keep] = useState(keepingEqualParts<Part>);
+  return useSyncExternalStore(engine.subscribe, () => keep(pick(engine.view(matchId))));
+}
+
+/** A match as this device has it, without asking the server. It follows a frame behind, so that a tap's score is painted first. */
+export function useSyncView(matchId: string): MatchView {
+  const engine = useSyncEngine();
+  return useSyncExternalStore(afterEachPaint(engine), () => engine.view(matchId));
+}
+
+/** A screen that lies under another, as Home does under the scorer, catches up when it is in front again. */
 export function useSyncViews(): MatchView[] {
   const engine = useSyncEngine();
-  return useSyncExternalStore(engine.subscribe, engine.views);
+  return useSyncExternalStore(useIsFocused() ? engine.subscribe : unsubscribed, engine.views);
+}
+
+export function useScoringActions(matchId: string): ScoringActions {
+  const { tap, undo, pickServer, end, saveMvp, saveNote } = useSyncEngine().scorer(matchId);
+  return { tap, undo, pickServer, end, saveMvp, saveNote };
+}
+
+/** Keeps a match fresh. `scoring` also tells its other devices that this one is on it. */
+export function useFollowing(matchId: string, { scoring }: { scoring: boolean }): void {
+  const engine = useSyncEngine();
+  useEffect(() => engine.follow(matchId, { scoring }), [engine, matchId, scoring]);
 }
 
 function useFollowed(matchId: string, scoring: boolean): ScorerView {
   const engine = useSyncEngine();
-  const view = useSyncView(matchId);
-  useEffect(() => engine.follow(matchId, { scoring }), [engine, matchId, scoring]);
-  const { tap, undo, pickServer, end, saveMvp, saveNote } = engine.scorer(matchId);
-  return { ...view, ready: view.match !== null || view.missing !== null, tap, undo, pickServer, end, saveMvp, saveNote };
+  const view = useSyncExternalStore(engine.subscribe, () => engine.view(matchId));
+  const actions = useScoringActions(matchId);
+  useFollowing(matchId, { scoring });
+  return { ...view, ...actions, ready: view.match !== null || view.missing !== null };
 }
 
 /** Scores a match, and tells its other devices that this one is on it. */

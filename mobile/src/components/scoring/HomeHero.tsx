@@ -1,6 +1,6 @@
 import type { Match } from '@padel/contract';
 import { router } from 'expo-router';
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, CourtLines, Gradient, Inline, Row, Rows, Tag, Text } from '@/components/ui';
@@ -56,8 +56,7 @@ function ResumeHero({ match }: { match: Match }): ReactElement {
 /** Start a match, or resume the newest running one with its live score. */
 export function HomeHero(): ReactElement {
   const { t } = useTranslation('scoring');
-  // Home stays mounted under the scorer, where it must not hold up the paint of a tap.
-  const [newest, ...older] = useDeferredValue(useLocalMatches().running);
+  const [newest, ...older] = useLocalMatches().running;
   if (!newest) return <StartHero />;
   return (
     <>

@@ -1,22 +1,14 @@
-import type { Match } from '@padel/contract';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SyncSheets } from '@/components/sync/SyncSheets';
 import { ConfirmSheet, Screen } from '@/components/ui';
-import type { ScorerView } from '@/store/scoring';
+import { useMatchPart, useScoringActions } from '@/store/scoring';
 import { spacing } from '@/theme';
-import { Announcer } from './Announcer';
-import { pairingIn } from './format';
-import { HandsFreeSheet } from './HandsFreeSheet';
-import { MomentBanner } from './MomentBanner';
-import { Pads } from './Pads';
-import { Scoreboard } from './Scoreboard';
 import { ScorerActions, ScorerHeader } from './ScorerBars';
-import { ServerSheet } from './ServerSheet';
-import { ShareLiveSheet } from './ShareLiveSheet';
-import { Standings } from './Standings';
+import { ScorerExtras, type ScorerSheet } from './ScorerExtras';
+import { ScorerBoard, ScorerPads } from './ScorerScore';
 import { useCourtControls } from './useCourtControls';
 import { useHandsFree } from './useHandsFree';
 
@@ -24,39 +16,42 @@ import { useHandsFree } from './useHandsFree';
 const PHONE_SIDEWAYS = 520;
 const NARROW = 375;
 
-export function LiveScorer({ scorer, match }: { scorer: ScorerView; match: Match }): ReactElement {
+/** The frame around the score. It reads nothing that an ordinary point changes, so a tap does not render it. */
+export function LiveScorer({ matchId: id }: { matchId: string }): ReactElement {
   const { t } = useTranslation('scoring');
   const { width, height } = useWindowDimensions();
-  const [sheet, setSheet] = useState<'server' | 'share' | 'handsFree' | 'end' | null>(null);
+  const [sheet, setSheet] = useState<ScorerSheet | null>(null);
   const [handsFree, setHandsFree] = useHandsFree();
+  const scorer = useScoringActions(id);
   const { point, takeBack } = useCourtControls(scorer);
-  const { id, score } = match;
+  const { live, decided, canUndo, watching } = useMatchPart(id, ({ match, canUndo, presence }) => ({
+    live: match?.state === 'live',
+    decided: match?.score.decided ?? false,
+    canUndo,
+    watching: presence?.watching ?? 0,
+  }));
   const sideways = width > height && (handsFree.big || height <= PHONE_SIDEWAYS);
   const scale = sideways ? Math.max(1, Math.min(width / 900, height / 420)) : 1;
+  const narrow = sideways ? scale === 1 : width < NARROW;
   const close = (): void => setSheet(null);
 
   // The route leaves for the Summary once the match is closed. One that the server closed for lack of points needs no ending.
   const finish = (): void => {
     close();
-    if (match.state === 'live') void scorer.end();
+    if (live) void scorer.end();
     else router.replace(`/match/${id}`);
   };
-  const onEnd = (): void => (score.decided || match.state !== 'live' ? finish() : setSheet('end'));
+  const onEnd = (): void => (decided || !live ? finish() : setSheet('end'));
 
-  const header = <ScorerHeader matchId={id} watching={scorer.presence?.watching ?? 0} onEnd={onEnd} />;
-  const board = (
-    <>
-      {score.americano ? <Standings match={match} scale={scale} /> : <Scoreboard match={match} scale={scale} />}
-      <MomentBanner match={match} scale={scale} />
-    </>
-  );
-  const pads = <Pads match={match} disabled={!scorer.canScore} onPoint={point} onChangeServer={() => setSheet('server')} />;
+  const header = <ScorerHeader matchId={id} watching={watching} narrow={narrow} onEnd={onEnd} />;
+  const board = <ScorerBoard matchId={id} scale={scale} />;
+  const pads = <ScorerPads matchId={id} onPoint={point} onChangeServer={() => setSheet('server')} />;
   const actions = (
     <ScorerActions
       matchId={id}
-      decided={score.decided}
-      canUndo={scorer.canUndo}
-      narrow={sideways ? scale === 1 : width < NARROW}
+      decided={decided}
+      canUndo={canUndo}
+      narrow={narrow}
       onUndo={takeBack}
       onEnd={onEnd}
       onShare={() => setSheet('share')}
@@ -82,18 +77,7 @@ export function LiveScorer({ scorer, match }: { scorer: ScorerView; match: Match
           {actions}
         </>
       )}
-      <Announcer match={match} lastPoint={scorer.points.at(-1)?.team} aloud={handsFree.aloud} />
-      {sheet === 'server' && (
-        <ServerSheet
-          players={match.players}
-          pairing={pairingIn(score)}
-          server={score.servingSlot}
-          onPick={(slot) => void scorer.pickServer(slot)}
-          onClose={close}
-        />
-      )}
-      {sheet === 'share' && <ShareLiveSheet matchId={id} onClose={close} />}
-      {sheet === 'handsFree' && <HandsFreeSheet match={match} choices={handsFree} onChange={setHandsFree} onClose={close} />}
+      <ScorerExtras matchId={id} sheet={sheet} handsFree={handsFree} onHandsFree={setHandsFree} onClose={close} />
       {sheet === 'end' && (
         <ConfirmSheet
           visible

@@ -1,19 +1,24 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { grounds, Icon, Text } from '@/components/ui';
 import { radius, spacing, tones } from '@/theme';
 import { boardSizes } from './boardSizes';
 import type { Scored } from './format';
-import { nameMoment } from './moment';
+import { nameMoment, type NamedMoment } from './moment';
 
 const LIGHT = { calm: tones.neutral, notable: tones.green, big: tones.gold, won: tones.lime };
 const DARK = { ...LIGHT, calm: { ground: 'nightRaised', text: 'onGreen' }, notable: tones.glass } as const;
 
+type Look = { dark?: boolean; scale?: number };
+
 /** Always the same height, so that what it says never moves the pads. */
-export function MomentBanner({ match, dark, scale = 1 }: { match: Scored; dark?: boolean; scale?: number }): ReactElement {
+export function MomentBanner({ match, dark, scale }: Look & { match: Scored }): ReactElement {
   const { t } = useTranslation('scoring');
-  const { text, hint, weight, icon } = nameMoment(match, t);
+  return <Banner {...nameMoment(match, t)} dark={dark} scale={scale} />;
+}
+
+const Banner = memo(function Banner({ text, hint, weight, icon, dark, scale = 1 }: Look & NamedMoment) {
   const tone = (dark ? DARK : LIGHT)[weight];
   const size = boardSizes(scale);
   const hintSize = { fontSize: 12 * scale, lineHeight: 15 * scale };
@@ -40,7 +45,7 @@ export function MomentBanner({ match, dark, scale = 1 }: { match: Scored; dark?:
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   banner: { justifyContent: 'center', paddingHorizontal: spacing.md },

@@ -1,10 +1,11 @@
 import { TEAMS, type Team } from '@padel/rules';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gradient, Icon, Text, Touchable } from '@/components/ui';
+import { joinFacts } from '@/lib/format';
 import { colors, radius, shadows, sizes, spacing } from '@/theme';
-import { pairingIn, playerName, teamInWords, teamName, type Scored } from './format';
+import { pairingIn, playerName, teamNames, type Scored } from './format';
 
 type Props = {
   match: Scored;
@@ -19,9 +20,9 @@ type Props = {
 
 const inkOf = { A: 'white', B: 'ink' } as const;
 
-function ServerLine({ match, team, onChangeServer }: Pick<Props, 'match' | 'onChangeServer'> & { team: Team }): ReactElement {
+// The parts of a pad take plain values, so a point renders only the figure that it changes.
+const ServerLine = memo(function ServerLine({ name, team, onChangeServer }: Pick<Props, 'onChangeServer'> & { name: string; team: Team }) {
   const { t } = useTranslation('scoring');
-  const name = playerName(match.players, match.score.servingSlot);
   const line = (
     <>
       <Icon name="tennisball" size={14} color={team === 'A' ? 'lime' : 'green'} />
@@ -36,32 +37,45 @@ function ServerLine({ match, team, onChangeServer }: Pick<Props, 'match' | 'onCh
       {line}
     </Touchable>
   );
-}
+});
 
-function Pad({ team, ...props }: Props & { team: Team }): ReactElement {
+type PadProps = Pick<Props, 'onPoint' | 'disabled' | 'compact'> & {
+  team: Team;
+  first: string;
+  second: string;
+  points: string;
+  /** Takes the place of the points once the match is decided. */
+  verdict: 'trophy' | 'remove' | null;
+  serves: boolean;
+  fontSize: number;
+};
+
+const PairNames = memo(function PairNames({ team, first, second, compact }: Pick<PadProps, 'team' | 'first' | 'second' | 'compact'>) {
+  return (
+    <Text
+      variant={compact ? 'label' : 'section'}
+      color={inkOf[team]}
+      center
+      numberOfLines={2}
+      maxFontSizeMultiplier={1.3}
+      style={[styles.names, compact && styles.compactNames]}
+    >
+      {joinFacts(first, second)}
+    </Text>
+  );
+});
+
+const Pad = memo(function Pad({ team, first, second, points, verdict, serves, fontSize, onPoint, disabled, compact }: PadProps) {
   const { t } = useTranslation('scoring');
-  const { match, onPoint, disabled, compact } = props;
-  const { score } = match;
-  const [room, setRoom] = useState(0);
-  const serves = !score.decided && pairingIn(score)[team].includes(score.servingSlot);
-  const figure = { fontSize: room || 48, lineHeight: Math.round((room || 48) * 1.1), letterSpacing: room * -0.03 };
-  const points = score.points[team === 'A' ? 0 : 1];
+  const label = t('pointFor', { team: t('pair', { first, second }) });
+  const figure = { fontSize, lineHeight: Math.round(fontSize * 1.1), letterSpacing: fontSize * -0.03 };
   const look = [styles.pad, styles[team], compact && styles.compact];
   const face = (
     <>
       {team === 'A' && <Gradient style={StyleSheet.absoluteFill} />}
-      <Text
-        variant={compact ? 'label' : 'section'}
-        color={inkOf[team]}
-        center
-        numberOfLines={2}
-        maxFontSizeMultiplier={1.3}
-        style={[styles.names, compact && styles.compactNames]}
-      >
-        {teamName(match, team)}
-      </Text>
-      {score.decided ? (
-        <Icon name={score.winner === team ? 'trophy' : 'remove'} size={figure.fontSize * 0.7} color={inkOf[team]} />
+      <PairNames team={team} first={first} second={second} compact={compact} />
+      {verdict ? (
+        <Icon name={verdict} size={fontSize * 0.7} color={inkOf[team]} />
       ) : (
         <Text
           variant="display"
@@ -82,26 +96,32 @@ function Pad({ team, ...props }: Props & { team: Team }): ReactElement {
       )}
     </>
   );
+  if (!onPoint) return <View style={look}>{face}</View>;
+  return (
+    <Touchable label={label} testID={`pad-${team}`} disabled={disabled} onPress={() => onPoint(team)} style={look}>
+      {face}
+    </Touchable>
+  );
+});
 
+function Half({ team, match, onPoint, disabled, compact, onChangeServer }: Props & { team: Team }): ReactElement {
+  const { score, players } = match;
+  const [room, setRoom] = useState(0);
+  const [first, second] = teamNames(match, team);
+  const serves = !score.decided && pairingIn(score)[team].includes(score.servingSlot);
+  const verdict = score.winner === team ? 'trophy' : 'remove';
   return (
     <View
       style={styles.half}
       onLayout={({ nativeEvent: { layout } }) => setRoom(Math.floor(Math.min(layout.width * 0.6, layout.height * 0.56)))}
     >
-      {onPoint ? (
-        <Touchable
-          label={t('pointFor', { team: teamInWords(match, team, t) })}
-          testID={`pad-${team}`}
-          disabled={disabled}
-          onPress={() => onPoint(team)}
-          style={look}
-        >
-          {face}
-        </Touchable>
-      ) : (
-        <View style={look}>{face}</View>
-      )}
-      {serves && !compact && <ServerLine {...props} team={team} />}
+      <Pad
+        {...{ team, first, second, serves, onPoint, disabled, compact }}
+        points={score.points[team === 'A' ? 0 : 1]}
+        verdict={score.decided ? verdict : null}
+        fontSize={room || 48}
+      />
+      {serves && !compact && <ServerLine name={playerName(players, score.servingSlot)} team={team} onChangeServer={onChangeServer} />}
     </View>
   );
 }
@@ -111,7 +131,7 @@ export function Pads(props: Props): ReactElement {
   return (
     <View style={[styles.pads, props.compact && styles.compactPads]}>
       {TEAMS.map((team) => (
-        <Pad key={team} {...props} team={team} />
+        <Half key={team} {...props} team={team} />
       ))}
     </View>
   );

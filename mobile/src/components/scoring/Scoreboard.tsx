@@ -1,5 +1,5 @@
-import { figureOf, leaderOf, otherTeam, TEAMS, type Team } from '@padel/rules';
-import type { ReactElement } from 'react';
+import { figureOf, leaderOf, otherTeam, TEAMS, type Pairing, type Score, type Slot, type Team } from '@padel/rules';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from '@/components/ui';
@@ -18,14 +18,22 @@ type Props = {
   scale?: number;
 };
 
-function TeamRow({ match, team, points, dark, scale = 1 }: Props & { team: Team }): ReactElement {
-  const { score } = match;
+type RowProps = Pick<Props, 'dark' | 'scale'> &
+  Pick<Scored, 'players'> &
+  Pick<Score, 'sets' | 'tiebreaks' | 'winner'> & {
+    team: Team;
+    pair: Pairing[Team];
+    /** Each of these is null where the row does not show it. */
+    games: number | null;
+    points: string | null;
+    server: Slot | null;
+  };
+
+// It takes only what it shows, so most points leave it alone.
+const TeamRow = memo(function TeamRow(props: RowProps) {
+  const { team, pair, players, sets, tiebreaks, winner, games, points, server, dark, scale = 1 } = props;
   const size = boardSizes(scale);
   const [ink, quiet] = dark ? (['white', 'onGreen'] as const) : (['ink', 'muted'] as const);
-  const running = !score.decided;
-  const countsGames = running && (score.phase === 'game' || score.phase === 'tiebreak');
-  const showsPoints = running && (points || !countsGames);
-  const pair = pairingIn(score)[team];
   // On a TV each player has a line, so that the ball shows who serves.
   const lines = scale > 2 ? pair.map((slot) => [slot]) : [pair];
   const fixed = { allowFontScaling: false, tabular: true, center: true, variant: 'heading' } as const;
@@ -43,17 +51,15 @@ function TeamRow({ match, team, points, dark, scale = 1 }: Props & { team: Team 
               maxFontSizeMultiplier={1.3}
               style={[styles.name, size.name]}
             >
-              {joinFacts(...slots.map((slot) => playerName(match.players, slot)))}
+              {joinFacts(...slots.map((slot) => playerName(players, slot)))}
             </Text>
-            {running && points && slots.includes(score.servingSlot) && (
-              <Icon name="tennisball" size={13 * scale} color={dark ? 'lime' : 'green'} />
-            )}
-            {score.winner === team && <Icon name="trophy" size={14 * scale} color={dark ? 'gold' : 'goldText'} />}
+            {server && slots.includes(server) && <Icon name="tennisball" size={13 * scale} color={dark ? 'lime' : 'green'} />}
+            {winner === team && <Icon name="trophy" size={14 * scale} color={dark ? 'gold' : 'goldText'} />}
           </View>
         ))}
       </View>
-      {score.sets.map((set, index) => {
-        const tiebreak = score.tiebreaks[index];
+      {sets.map((set, index) => {
+        const tiebreak = tiebreaks[index];
         const color = leaderOf(set) === otherTeam(team) ? quiet : ink;
         return (
           <View key={index} style={[styles.set, size.set]}>
@@ -68,33 +74,44 @@ function TeamRow({ match, team, points, dark, scale = 1 }: Props & { team: Team 
           </View>
         );
       })}
-      {countsGames && (
+      {games !== null && (
         <View style={[size.box, dark ? styles.gamesDark : styles.games]}>
           <Text {...fixed} color={ink} style={size.figure} testID={`games-${team}`}>
-            {figureOf(score.games, team)}
+            {games}
           </Text>
         </View>
       )}
-      {showsPoints && (
+      {points !== null && (
         <View style={[size.box, dark ? styles.pointsDark : styles.points]}>
           <Text {...fixed} color={dark ? 'ink' : 'white'} style={size.figure} testID={`board-points-${team}`}>
-            {score.points[team === 'A' ? 0 : 1]}
+            {points}
           </Text>
         </View>
       )}
     </View>
   );
-}
+});
 
 /** A row for each pair: finished sets, then the running one. In Americano, the running round. */
-export function Scoreboard(props: Props): ReactElement {
+export function Scoreboard({ match, points, dark, scale = 1 }: Props): ReactElement {
   const { t } = useTranslation('scoring');
-  const { match, dark, scale = 1 } = props;
+  const { score, players } = match;
+  const { sets, tiebreaks, winner, phase } = score;
+  const running = !score.decided;
+  const countsGames = running && (phase === 'game' || phase === 'tiebreak');
+  const showsPoints = running && (points || !countsGames);
   const label = `${t('board.label')}: ${TEAMS.map((team) => teamInWords(match, team, t)).join(' – ')}, ${scoreLine(match.score)}`;
   return (
     <View accessible role="img" aria-label={label} testID="scoreboard" style={[board.card, boardSizes(scale).card, dark && board.dark]}>
       {TEAMS.map((team) => (
-        <TeamRow key={team} {...props} team={team} />
+        <TeamRow
+          key={team}
+          {...{ team, players, sets, tiebreaks, winner, dark, scale }}
+          pair={pairingIn(score)[team]}
+          games={countsGames ? figureOf(score.games, team) : null}
+          points={showsPoints ? score.points[team === 'A' ? 0 : 1] : null}
+          server={running && points ? score.servingSlot : null}
+        />
       ))}
     </View>
   );

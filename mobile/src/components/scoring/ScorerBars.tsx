@@ -4,15 +4,21 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SyncStatus } from '@/components/sync/SyncStatus';
 import { BackButton, Button, IconButton, Inline, Tag } from '@/components/ui';
-import { spacing } from '@/theme';
+import { sizes, spacing } from '@/theme';
 
-export function ScorerHeader({ matchId, watching, onEnd }: { matchId: string; watching: number; onEnd: () => void }): ReactElement {
+type HeaderProps = { matchId: string; watching: number; narrow: boolean; onEnd: () => void };
+
+export function ScorerHeader({ matchId, watching, narrow, onEnd }: HeaderProps): ReactElement {
   const { t } = useTranslation('scoring');
   return (
     <Inline>
       <BackButton />
-      <Inline grow>
-        <Tag icon="ellipse" label={watching > 0 ? t('scorer.watching', { viewers: watching }) : t('scorer.live')} />
+      <Inline grow wrap gap="none" style={styles.room}>
+        <View style={styles.firstLine} />
+        <Tag
+          icon="ellipse"
+          label={watching > 0 ? t(narrow ? 'scorer.watchingShort' : 'scorer.watching', { viewers: watching }) : t('scorer.live')}
+        />
       </Inline>
       <SyncStatus matchId={matchId} />
       <Button small variant="outline" color="coral" label={t('scorer.end')} onPress={onEnd} />
@@ -63,6 +69,9 @@ export function ScorerActions({ matchId, decided, canUndo, narrow, onUndo, onEnd
 }
 
 const styles = StyleSheet.create({
+  // A Live tag that does not fit beside the sync tag wraps out of sight instead of being cut.
+  room: { height: sizes.touch, overflow: 'hidden' },
+  firstLine: { height: sizes.touch },
   title: { position: 'absolute' },
   actions: { gap: 6 },
   tall: { minHeight: 56, paddingHorizontal: spacing.xs },

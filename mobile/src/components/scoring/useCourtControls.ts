@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { haptics } from '@/lib/haptics';
 import { keepAwake } from '@/lib/keepAwake';
 import { onKeyPress } from '@/lib/keys';
-import type { Outcome, ScorerView } from '@/store/scoring';
+import type { Outcome, ScoringActions } from '@/store/scoring';
 
 // Presenters and page turners send arrows or page keys; their third button, "blank screen", sends B or a full stop.
 const KEYS: Record<string, Team | 'undo'> = {
@@ -26,7 +26,7 @@ const felt =
     outcome === 'done' ? feedback() : haptics.warning();
 
 /** Point and undo as the scorer offers them: with haptics, by key too, and on a screen that stays on. */
-export function useCourtControls({ tap, undo }: Pick<ScorerView, 'tap' | 'undo'>): { point: (team: Team) => void; takeBack: () => void } {
+export function useCourtControls({ tap, undo }: ScoringActions): { point: (team: Team) => void; takeBack: () => void } {
   const inFront = useIsFocused();
   const point = (team: Team): void => void tap(team).then(felt(haptics.tap));
   const takeBack = (): void => void undo().then(felt(haptics.select));

@@ -1,4 +1,4 @@
-import { useState, type ComponentProps, type ReactElement } from 'react';
+import { memo, useState, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Tag, Touchable, useDebounced } from '@/components/ui';
@@ -9,6 +9,15 @@ import { StatusSheet } from './StatusSheet';
 /** A tap that is confirmed this quickly does not make the tag flicker. */
 const SLOW_MS = 600;
 
+const StatusTag = memo(function StatusTag({ onOpen, ...tag }: ComponentProps<typeof Tag> & { onOpen: (open: true) => void }) {
+  const { t } = useTranslation('sync');
+  return (
+    <Touchable label={t('tag.name', { status: tag.label })} onPress={() => onOpen(true)} style={styles.target}>
+      <Tag {...tag} />
+    </Touchable>
+  );
+});
+
 export function SyncStatus({ matchId }: { matchId: string }): ReactElement {
   const { t } = useTranslation('sync');
   const view = useSyncView(matchId);
@@ -17,21 +26,18 @@ export function SyncStatus({ matchId }: { matchId: string }): ReactElement {
   const slow = useDebounced(unsent, SLOW_MS) && unsent;
 
   function tag(): ComponentProps<typeof Tag> {
-    const queued = t('tag.waiting', { count: waiting });
+    const queued = (): string => t('tag.waiting', { count: waiting });
     if (questions.length > 0) return { tone: 'coral', icon: 'alert-circle', label: t('tag.question') };
     if (parked.length > 0) return { tone: 'coral', icon: 'alert-circle', label: t('tag.parked') };
-    if (connection !== 'online') return { tone: 'gold', icon: 'cloud-offline-outline', label: waiting > 0 ? queued : t('tag.offline') };
-    if (slow) return { tone: 'gold', icon: 'time-outline', label: waiting > 0 ? queued : t('tag.sending') };
+    if (connection !== 'online') return { tone: 'gold', icon: 'cloud-offline-outline', label: waiting > 0 ? queued() : t('tag.offline') };
+    if (slow) return { tone: 'gold', icon: 'time-outline', label: waiting > 0 ? queued() : t('tag.sending') };
     const withWatch = presence?.devices.some(({ kind }) => kind === 'watch');
     return { icon: withWatch ? 'watch-outline' : 'checkmark', label: t('tag.synced') };
   }
 
-  const shown = tag();
   return (
     <>
-      <Touchable label={t('tag.name', { status: shown.label })} onPress={() => setOpen(true)} style={styles.target}>
-        <Tag {...shown} />
-      </Touchable>
+      <StatusTag {...tag()} onOpen={setOpen} />
       {open && <StatusSheet view={view} onClose={() => setOpen(false)} />}
     </>
   );

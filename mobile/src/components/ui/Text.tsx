@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, type TextProps } from 'react-native';
-import { Text as PaperText } from 'react-native-paper';
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { typography, type ColorName, type TextVariant } from '@/theme';
 import { inks } from './paints';
 
@@ -21,11 +20,11 @@ export function Text({ variant = 'body', color, center, tabular, grow, heading, 
   const quiet = variant === 'caption' || variant === 'overline';
   const ink = inks[color ?? (quiet ? 'muted' : 'ink')];
   return (
-    <PaperText
+    <NativeText
       {...(heading && { role: 'heading', 'aria-level': heading })}
       maxFontSizeMultiplier={2}
       {...rest}
-      style={[variants[variant], ink, center && styles.center, tabular && styles.tabular, grow && styles.grow, style]}
+      style={[variants[variant], ink, center ? styles.center : styles.left, tabular && styles.tabular, grow && styles.grow, style]}
     />
   );
 }
@@ -33,6 +32,7 @@ export function Text({ variant = 'body', color, center, tabular, grow, heading, 
 const variants = StyleSheet.create(typography);
 
 const styles = StyleSheet.create({
+  left: { textAlign: 'left' },
   center: { textAlign: 'center' },
   tabular: { fontVariant: ['tabular-nums'] },
   grow: { flex: 1 },

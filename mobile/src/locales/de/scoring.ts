@@ -73,6 +73,7 @@ export default {
   scorer: {
     title: 'Live zählen',
     live: 'Live',
+    watchingShort: 'Live · {{viewers}}',
     watching: 'Live · {{viewers}} dabei',
     undo: 'Rückgängig',
     end: 'Ende',

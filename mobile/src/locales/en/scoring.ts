@@ -71,6 +71,7 @@ export default {
   scorer: {
     title: 'Live scorer',
     live: 'Live',
+    watchingShort: 'Live · {{viewers}}',
     watching: 'Live · {{viewers}} watching',
     undo: 'Undo',
     end: 'End',

@@ -3,17 +3,21 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LiveScorer } from '@/components/scoring/LiveScorer';
 import { EmptyState, Screen, Spinner } from '@/components/ui';
-import { useScorer } from '@/store/scoring';
+import { useFollowing, useMatchPart } from '@/store/scoring';
 
 export default function ScoreMatch(): ReactElement {
   const { t } = useTranslation(['scoring', 'common']);
   const { id } = useLocalSearchParams<{ id: string }>();
-  const scorer = useScorer(id);
-  const { match, missing } = scorer;
+  useFollowing(id, { scoring: true });
+  const { known, ended, missing } = useMatchPart(id, ({ match, missing }) => ({
+    known: match !== null,
+    // Here or on another device. A match that only ran idle stays, since a late point reopens it.
+    ended: match !== null && match.state !== 'live' && !match.closedIdle,
+    missing,
+  }));
 
-  // Ended here or on another device. A match that only ran idle stays, since a late point reopens it.
-  if (match && match.state !== 'live' && !match.closedIdle) return <Redirect href={`/match/${id}?ended=1`} />;
-  if (match) return <LiveScorer scorer={scorer} match={match} />;
+  if (ended) return <Redirect href={`/match/${id}?ended=1`} />;
+  if (known) return <LiveScorer matchId={id} />;
   return (
     <Screen title={t('scorer.title')} offlineNotice={false}>
       {missing ? (

@@ -30,7 +30,7 @@ const rounds = fc.array(fc.integer({ min: 10, max: 14 }), { minLength: 3, maxLen
 const step = fc.record({
   kind: fc.constantFrom(
     ...['finish', 'late', 'late', 'typed', 'typed', 'typed', 'americano', 'claim'],
-    ...['result', 'date', 'players', 'delete', 'dispute'],
+    ...['result', 'date', 'players', 'delete', 'dispute', 'leave'],
   ),
   four,
   time,
@@ -44,7 +44,7 @@ test('after any mix of changes, stored levels equal a replay from scratch', asyn
   const property = fc.asyncProperty(fc.array(step, { minLength: 60, maxLength: 60 }), async (steps) => {
     const players = await club(CLUB);
     const byId = (id: string | null) => players.find((player) => player.id === id)!;
-    const played: { id: string; ownerId: string }[] = [];
+    let played: { id: string; ownerId: string }[] = [];
 
     for (const { kind, four, time, team, rounds, pick } of steps) {
       const seated = four.map((index) => players[index]!) as [Player, Player, Player, Player];
@@ -67,6 +67,11 @@ test('after any mix of changes, stored levels equal a replay from scratch', asyn
         const match = await type({ players: [...seats.slice(0, 3), { slot: 4, guestName: 'Guest' }] });
         const { code } = await first.call('PUT /matches/:id/seats/:slot/link', { params: { id: match.id, slot: '4' } });
         played.push(await seated[3].call('POST /seats/:code/claim', { params: { code } }));
+      } else if (kind === 'leave') {
+        await first.call('DELETE /me');
+        players[four[0]!] = await t.signUp();
+        await t.befriend(...players);
+        played = played.filter(({ ownerId }) => ownerId !== first.id);
       } else if (earlier) {
         const [owner, params] = [byId(earlier.ownerId), { id: earlier.id }];
         const match = await owner.call('GET /matches/:id', { params });
@@ -90,7 +95,7 @@ test('after any mix of changes, stored levels equal a replay from scratch', asyn
     }
   });
   await fc.assert(property, { seed: 5, numRuns: Number(process.env.LEVEL_RUNS ?? 1), endOnFailure: true });
-  expect(done.size).toBe(10);
+  expect(done.size).toBe(11);
 });
 
 test('simultaneous finishes that share players lose no update', async () => {

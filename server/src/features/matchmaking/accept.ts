@@ -4,10 +4,11 @@ import type { Tx } from '../../db/database';
 import { matchmakingPairs, playRequests } from '../../db/schema';
 import { ApiError, notFound } from '../../http/errors';
 import type { Friends } from '../friends';
+import type { Messages } from '../messages';
 import type { Notifications } from '../notifications';
 import { matchesFor, selectRequests, type OpenRequest } from './offers';
 
-export type Parts = Core & { friends: Friends; notifications: Notifications };
+export type Parts = Core & { friends: Friends; messages: Messages; notifications: Notifications };
 
 /** Refreshes the lists of everyone whom this request suits. */
 export async function announce({ clock, realtime }: Parts, tx: Tx, request: OpenRequest): Promise<void> {
@@ -32,6 +33,7 @@ export async function accept(parts: Parts, tx: Tx, userId: string, ownId: string
     { userId: other.userId, otherId: userId },
   ];
   await friends.request(tx, userId, other.userId);
+  await parts.messages.openThread(tx, userId, other.userId);
   await tx.insert(matchmakingPairs).values(pairs).onConflictDoNothing();
   for (const pair of pairs)
     await notifications.queue(tx, [pair.userId], { type: 'matchmaking', payload: { kind: 'matched', userId: pair.otherId } });

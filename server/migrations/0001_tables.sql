@@ -226,6 +226,25 @@ CREATE TABLE "play_requests" (
 	"level_max" smallint NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"position" bigserial NOT NULL,
+	"thread_id" uuid NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"body" text NOT NULL,
+	"attachment" jsonb,
+	"read" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "threads" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"first_id" uuid NOT NULL,
+	"second_id" uuid NOT NULL,
+	"last_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "threads_one_per_pair" UNIQUE("first_id","second_id")
+);
+--> statement-breakpoint
 CREATE TABLE "notifications" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"position" bigserial NOT NULL,
@@ -477,6 +496,10 @@ ALTER TABLE "set_aside_taps" ADD CONSTRAINT "set_aside_taps_user_id_users_id_fk"
 ALTER TABLE "matchmaking_pairs" ADD CONSTRAINT "matchmaking_pairs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "matchmaking_pairs" ADD CONSTRAINT "matchmaking_pairs_other_id_users_id_fk" FOREIGN KEY ("other_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "play_requests" ADD CONSTRAINT "play_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "threads" ADD CONSTRAINT "threads_first_id_users_id_fk" FOREIGN KEY ("first_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "threads" ADD CONSTRAINT "threads_second_id_users_id_fk" FOREIGN KEY ("second_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "avatars" ADD CONSTRAINT "avatars_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "user_rackets" ADD CONSTRAINT "user_rackets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -526,6 +549,10 @@ CREATE INDEX "matches_in_order_of_play" ON "matches" USING btree ("ended_at","id
 CREATE INDEX "set_aside_taps_by_match" ON "set_aside_taps" USING btree ("match_id");--> statement-breakpoint
 CREATE INDEX "play_requests_by_position" ON "play_requests" USING btree ("lat","lng");--> statement-breakpoint
 CREATE INDEX "play_requests_by_user" ON "play_requests" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "messages_in_order" ON "messages" USING btree ("thread_id","position");--> statement-breakpoint
+CREATE INDEX "messages_by_sender" ON "messages" USING btree ("sender_id");--> statement-breakpoint
+CREATE INDEX "messages_unread" ON "messages" USING btree ("thread_id","sender_id") WHERE not read;--> statement-breakpoint
+CREATE INDEX "threads_by_second" ON "threads" USING btree ("second_id");--> statement-breakpoint
 CREATE INDEX "notifications_inbox" ON "notifications" USING btree ("user_id","position");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_default_racket" ON "user_rackets" USING btree ("user_id") WHERE is_default;--> statement-breakpoint
 CREATE INDEX "session_invites_by_user" ON "session_invites" USING btree ("user_id");--> statement-breakpoint

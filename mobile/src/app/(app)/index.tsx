@@ -4,6 +4,7 @@ import { LastMatch } from '@/components/history/LastMatch';
 import { HomeHeader } from '@/components/home/HomeHeader';
 import { HomeTiles } from '@/components/home/HomeTiles';
 import { LevelCard } from '@/components/level/LevelCard';
+import { MessagesButton } from '@/components/messages/MessagesButton';
 import { InboxButton } from '@/components/notifications/InboxButton';
 import { RacketsCard } from '@/components/rackets/RacketsCard';
 import { HomeHero } from '@/components/scoring/HomeHero';
@@ -19,6 +20,7 @@ export default function Home(): ReactElement {
     <Screen
       header={
         <HomeHeader>
+          <MessagesButton />
           <InboxButton />
         </HomeHeader>
       }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { WorkoutRunner } from '@/components/health/WorkoutRunner';
+import { MessageRunner } from '@/components/messages/MessageRunner';
 import { NotificationRunner } from '@/components/notifications/NotificationRunner';
 import { ReminderRunner } from '@/components/sessions/ReminderRunner';
 import { SyncRunner } from '@/components/sync/SyncRunner';
@@ -12,6 +13,7 @@ export function Background(): ReactElement {
     <>
       <SyncRunner />
       <WorkoutRunner />
+      <MessageRunner />
       <NotificationRunner />
       <ReminderRunner />
     </>

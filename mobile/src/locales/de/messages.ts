@@ -1,3 +1,27 @@
 import type en from '../en/messages';
 
-export default {} satisfies typeof en;
+export default {
+  title: 'Nachrichten',
+  unreadButton: 'Nachrichten, {{count}} ungelesen',
+  new: 'Neue Nachricht',
+  sendTo: 'Senden an',
+  emptyTitle: 'Noch keine Nachrichten',
+  emptyMessage: 'Schreib deinen Freunden und mach ein Spiel aus.',
+  firstTitle: 'Sag Hallo',
+  firstMessage: 'Schreib eine Nachricht oder häng eine Session an.',
+  profile: 'Profil öffnen',
+  field: 'Nachricht',
+  send: 'Senden',
+  attach: 'Karte anhängen',
+  detach: 'Karte entfernen',
+  nothingToAttach: 'Hier gibt es noch nichts anzuhängen',
+  tooLong: 'Kürze sie auf {{max}} Zeichen.',
+  retry: 'Erneut senden',
+  discard: 'Verwerfen',
+  unavailable: 'Entfernt oder nicht mit dir geteilt',
+  cancelled: 'Abgesagt',
+  versus: '{{a}} gegen {{b}}',
+  kind: { friend: 'Spieler', session: 'Session', match: 'Match', tournament: 'Turnier' },
+  state: { sending: 'Wird gesendet', sent: 'Gesendet', failed: 'Nicht gesendet' },
+  errors: { cannot_message: 'Werdet Freunde, um einander zu schreiben.' },
+} satisfies typeof en;

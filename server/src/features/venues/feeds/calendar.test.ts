@@ -57,3 +57,17 @@ test('a broken calendar is refused, not taken for free', () => {
   expect(() => slotsOf(event('RDATE;VALUE=PERIOD:20270330T100000Z/PT2H'))).toThrow('no DTSTART');
   expect(() => calendarSlots('BEGIN:VCALENDAR\r\nBEGIN:VEVENT\r\nDTSTART:2027', court)).toThrow('cannot be read');
 });
+
+test.each([
+  ['FREQ=DAILY;BYMONTH=2;BYMONTHDAY=30', []],
+  ['FREQ=HOURLY;BYMONTH=2;BYMONTHDAY=30', []],
+  ['FREQ=WEEKLY;INTERVAL=2;BYDAY=MO,SA', ['27T10']],
+  ['FREQ=DAILY;INTERVAL=5', ['27T10', '01T10']],
+  ['FREQ=MONTHLY;BYMONTHDAY=-1', ['31T10']],
+])('the endless rule %s is followed through the coming week alone', (rule, taken) => {
+  expect(starts(slotsOf(event(`DTSTART:20010102T100000Z DURATION:PT1H RRULE:${rule}`)), 'taken')).toEqual(taken);
+});
+
+test('an event that repeats every second is refused', () => {
+  expect(() => slotsOf(event('DTSTART:20010102T100000Z DURATION:PT1S RRULE:FREQ=SECONDLY'))).toThrow('repeats too often');
+});

@@ -8,12 +8,14 @@ import { DAYS_AHEAD, type Slot } from '../slots';
 type Component = InstanceType<typeof ICAL.Component>;
 type Property = InstanceType<typeof ICAL.Property>;
 type Time = InstanceType<typeof ICAL.Time>;
+type Recur = InstanceType<typeof ICAL.Recur>;
 type Period = { start: number; end: number };
 
 export type Window = Period & { timeZone: string };
 export type Court = { courtLabel: string; opensAt: number; closesAt: number; timeZone: string; now: Date };
 
 const READING_MS = 3000;
+const STEPS_PER_RULE = 5000;
 
 const overlap = (one: Period, other: Period): boolean => one.start < other.end && other.start < one.end;
 const holds = (outer: Period, inner: Period): boolean => outer.start <= inner.start && inner.end <= outer.end;
@@ -38,6 +40,28 @@ function periodOf(period: InstanceType<typeof ICAL.Period>, property: Property, 
   return { start: instantOf(period.start, property, window), end: instantOf(period.getEnd(), property, window) };
 }
 
+const dayOf = (time: Time): number => Date.UTC(time.year, time.month - 1, time.day);
+
+/** The times of a rule around a period. The library alone walks there from the first, and looks for a next one for ever. */
+function* timesAround(rule: Recur, first: Time, { start, end }: Period): Generator<Time> {
+  // Two days cover every zone, so that times are left out without the costly look at theirs.
+  const [from, to] = [start - 2 * DAY, end + 2 * DAY];
+  const begin = first.clone();
+  if (!rule.count && rule.freq !== 'MONTHLY' && rule.freq !== 'YEARLY') {
+    // Such a rule repeats itself after as many weeks as its interval.
+    const cycleDays = 7 * rule.interval;
+    begin.adjust(Math.max(0, Math.floor((from - DAY - dayOf(first)) / DAY / cycleDays)) * cycleDays, 0, 0, 0);
+  }
+  const times = rule.iterator(begin);
+  const fits = times.check_contracting_rules.bind(times);
+  let steps = 0;
+  times.check_contracting_rules = () => {
+    if (++steps > STEPS_PER_RULE) throw new Error('an event repeats too often');
+    return dayOf(times.last) > to || fits();
+  };
+  for (let time = times.next(); time && dayOf(time) <= to; time = times.next()) if (dayOf(time) >= from) yield time;
+}
+
 /** When an event takes place, leaving out the occurrences that start at a time in `moved`. */
 function occurrences(event: Component, window: Window, moved: number[] = []): Period[] {
   const startProperty = event.getFirstProperty('dtstart');
@@ -56,15 +80,12 @@ function occurrences(event: Component, window: Window, moved: number[] = []): Pe
     );
   }
   for (const property of event.getAllProperties('rrule')) {
-    const rule = (property.getFirstValue() as InstanceType<typeof ICAL.Recur>).clone();
+    const rule = (property.getFirstValue() as Recur).clone();
     const until = rule.until ? instantOf(rule.until, startProperty, window) + (rule.until.isDate ? DAY - 1 : 0) : Infinity;
     const last = Math.min(until, window.end);
     if (last + length < window.start) continue;
     rule.until = null;
-    const times = rule.iterator(startDate);
-    for (let time = times.next(); time; time = times.next()) {
-      // Years of past occurrences are skipped without the costly look at their zone.
-      if (Date.UTC(time.year, time.month - 1, time.day) + length + 2 * DAY < window.start) continue;
+    for (const time of timesAround(rule, startDate, { start: window.start - length, end: last })) {
       const period = from(time, startProperty);
       if (period.start > last) break;
       periods.push(period);
@@ -118,7 +139,7 @@ export function calendarSlots(text: string, { courtLabel, opensAt, closesAt, tim
   const window = { start: +now - DAY, end: +now + (DAYS_AHEAD + 1) * DAY, timeZone };
   let bookings: Bookings;
   try {
-    // A rule that never yields a date, such as every 30 February, must not hold the server.
+    // Each rule is bounded, but a file can hold any number of them.
     bookings = runInNewContext('read()', { read: () => readCalendar(text, window) }, { timeout: READING_MS });
   } catch (error) {
     throw new Error(`The calendar cannot be read: ${(error as Error).message}`);

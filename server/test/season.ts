@@ -1,9 +1,9 @@
 import { bySlot, LEVEL, levelChanges, NEW_RATING, SLOTS, teamOf, winChance, type Rating } from '@padel/rules';
-import { getTableName, sql } from 'drizzle-orm';
+import { getTableColumns, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import { DAY } from '../src/clock';
-import type { Db } from '../src/db/database';
+import { queryRows, type Db } from '../src/db/database';
 import { friendships, levelHistory, matches, matchPlayers, users } from '../src/db/schema';
 
 export const CLUB_SIZE = 40;
@@ -18,15 +18,40 @@ const idOf = (kind: number, index: number) =>
   `${(Math.imul(index + 1, 0x9e3779b1) >>> 0).toString(16).padStart(8, '0')}-000${kind}-4000-8000-${String(index).padStart(12, '0')}`;
 export const seasonPlayerId = (player: number) => idOf(1, player);
 
-async function copyInto<Table extends PgTable>(db: Db, table: Table, rows: Table['$inferInsert'][]) {
+async function copyInto<Table extends PgTable>(db: Db, table: Table, rows: (Table['$inferInsert'] & Record<string, unknown>)[]) {
   const keys = Object.keys(rows[0]!);
   const names = keys.map(toSnakeCase);
   const columns = sql.raw(names.map((name) => `"${name}"`).join());
-  const records = rows.map((row) => Object.fromEntries(Object.values(row).map((value, index) => [names[index], value])));
-  const name = sql.identifier(getTableName(table));
+  const types = getTableColumns(table);
+  const arrays = keys.map((key) => {
+    const values = rows.map((row) => (row[key] instanceof Date ? row[key].toISOString() : row[key]));
+    return sql`${JSON.stringify(values).replace('[', '{').replace(/]$/, '}')}::${sql.raw(types[key]!.getSQLType())}[]`;
+  });
   await db.execute(
-    sql`insert into ${name} (${columns}) select ${columns} from json_populate_recordset(null::${name}, ${JSON.stringify(records)}::text::json)`,
+    sql`insert into ${table} (${columns}) select ${sql.join(
+      arrays.map((array) => sql`unnest(${array})`),
+      sql`,`,
+    )}`,
   );
+}
+
+/** Building an index once is much quicker than keeping it up. It is left as loosely filled as one that grew row by row. */
+async function pauseIndexes(db: Db) {
+  const paused = await queryRows<{ name: string }>(
+    db,
+    sql`update pg_index set indisready = false, indisvalid = false
+      where indrelid in ('matches'::regclass, 'match_players'::regclass, 'level_history'::regclass) returning indexrelid::regclass::text as name`,
+  );
+  return async () => {
+    await db.execute(
+      sql`update pg_index set indisready = true, indisvalid = true where indexrelid = any(${sql.param(paused.map(({ name }) => name))}::text[]::regclass[])`,
+    );
+    for (const { name } of paused) {
+      for (const step of [`alter index ${name} set (fillfactor = 70)`, `reindex index ${name}`, `alter index ${name} reset (fillfactor)`]) {
+        await db.execute(sql.raw(step));
+      }
+    }
+  };
 }
 
 /**
@@ -77,6 +102,7 @@ export async function seedSeason(database: Db, matchCount: number) {
   await database.transaction(async (db) => {
     // Skips the checks of foreign keys, which would take most of the time.
     await db.execute(sql`set local session_replication_role = replica`);
+    const rebuildIndexes = await pauseIndexes(db);
     for (let first = 0; first < matchCount; first += BATCH) {
       const played = Array.from({ length: Math.min(BATCH, matchCount - first) }, (_, offset) => play(first + offset));
       await copyInto(
@@ -95,6 +121,7 @@ export async function seedSeason(database: Db, matchCount: number) {
         played.flatMap(({ history }) => history),
       );
     }
+    await rebuildIndexes();
     const createdAt = new Date(start);
     await copyInto(
       db,

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import type { Config } from '../config';
 import { MIGRATIONS_FOLDER } from '../paths';
 import type { Database } from './database';
@@ -15,6 +16,8 @@ export async function openDatabase(config: Config): Promise<Database> {
   try {
     refuseNewer('database', await appliedMigrations(database.db));
     await database.migrate(MIGRATIONS_FOLDER);
+    // Drizzle's schema cannot say this. With room on its page, a replayed level is rewritten without touching an index.
+    await database.db.execute(sql`alter table level_history set (fillfactor = 80)`);
     return database;
   } catch (error) {
     await database.close();

@@ -10,18 +10,24 @@ export type ChainRow = { userId: string; before: number; after: number; earlier:
 /** `endedAt` is in epoch milliseconds, and `results` are those of slot 1. */
 export type StoredMatch = { id: string; endedAt: number; results: string; rows: BySlot<ChainRow> };
 
+/** An array of ids, numbers or booleans. They need no quoting, which takes the drivers long. */
+export function arrayOf(values: readonly (string | number | boolean)[]): SQL {
+  return sql`${`{${values.join()}}`}`;
+}
+
 /** A replay reads thousands of matches, and one string costs the database far less than rows or JSON do. */
 export async function readStoredMatches(db: Db, matchIds: readonly string[]): Promise<StoredMatch[]> {
   if (matchIds.length === 0) return [];
   const found = await queryRows<{ lines: string | null }>(
     db,
-    sql`select string_agg(concat_ws(' ', slot, match_id, date_part('epoch', at), results, user_id, before, after, earlier, stale), ',') as lines
-      from level_history where match_id = any(${sql.param(matchIds)}::uuid[])`,
+    sql`select string_agg(concat_ws(' ', slot, match_id, user_id, before, after, earlier, stale,
+        case when slot = 1 then date_part('epoch', at) end, case when slot = 1 then results end), ',') as lines
+      from level_history where match_id = any(${arrayOf(matchIds)}::uuid[])`,
   );
   const matches = new Map<string, StoredMatch>();
   for (const line of only(found).lines?.split(',') ?? []) {
-    const [slot, id = '', seconds, results = '', userId = '', before, after, earlier, stale] = line.split(' ');
-    const match = matches.get(id) ?? { id, endedAt: Math.round(Number(seconds) * 1000), results, rows: {} as BySlot<ChainRow> };
+    const [slot, id = '', userId = '', before, after, earlier, stale, seconds, results = ''] = line.split(' ');
+    const match = matches.get(id) ?? { id, endedAt: 0, results, rows: {} as BySlot<ChainRow> };
     match.rows[Number(slot) as Slot] = {
       userId,
       before: Number(before),
@@ -29,7 +35,7 @@ export async function readStoredMatches(db: Db, matchIds: readonly string[]): Pr
       earlier: Number(earlier),
       stale: stale === 't',
     };
-    if (slot === '1') match.results = results;
+    if (slot === '1') Object.assign(match, { endedAt: Math.round(Number(seconds) * 1000), results });
     matches.set(id, match);
   }
   return [...matches.values()];

@@ -1,14 +1,14 @@
 import { inOrderOfPlay, SLOTS } from '@padel/rules';
-import { sql, type SQLWrapper } from 'drizzle-orm';
-import { only, queryRows, type Db } from '../../db/database';
+import { sql, type SQL } from 'drizzle-orm';
+import { queryRows, type Db } from '../../db/database';
 import { letOthersRun } from '../../db/embedded';
-import { latestLevel, rate, readStoredMatches, type ChainRow, type StoredMatch } from './chain';
+import { arrayOf, latestLevel, rate, readStoredMatches, type ChainRow, type StoredMatch } from './chain';
 import { oneMoreMatch } from './results';
 
 // The embedded database runs on the event loop, so these bound how long a live point can be kept waiting.
 const STALE_PER_PASS = 200;
 const MATCHES_AHEAD = 150;
-const ROWS_PER_COMMIT = 800;
+const MATCHES_PER_COMMIT = 400;
 
 /**
  * One pass in order of play, from the earliest stale matches through every match that their changes reach.
@@ -20,7 +20,7 @@ class Replay {
   private readonly ahead = new Map<string, StoredMatch[]>();
   /** The matches to rate, latest first. */
   private readonly agenda: StoredMatch[];
-  private readonly unsaved = new Map<ChainRow, string>();
+  private readonly unsaved = new Set<StoredMatch>();
   private readonly lastRowMoved = new Set<string>();
 
   constructor(
@@ -35,7 +35,7 @@ class Replay {
   async run(stopping: AbortSignal): Promise<void> {
     for (let match = this.agenda.pop(); match && !stopping.aborted; match = this.agenda.pop()) {
       await this.rateAgain(match);
-      if (this.unsaved.size >= ROWS_PER_COMMIT) await this.commit();
+      if (this.unsaved.size >= MATCHES_PER_COMMIT) await this.commit();
     }
     await this.commit();
   }
@@ -43,60 +43,68 @@ class Replay {
   private async rateAgain(match: StoredMatch): Promise<void> {
     this.known.delete(match.id);
     const changes = rate(match);
-    for (const slot of SLOTS) {
+    const moved = SLOTS.filter((slot) => match.rows[slot].stale || match.rows[slot].after !== changes[slot].after);
+    const unread = moved.map((slot) => match.rows[slot].userId).filter((userId) => !this.hasReadPast(userId, match));
+    if (unread.length > 0) await this.readAhead(unread, match);
+    for (const slot of moved) {
       const row = match.rows[slot];
-      if (!row.stale && row.after === changes[slot].after) continue;
       Object.assign(row, { after: changes[slot].after, stale: false });
-      this.unsaved.set(row, match.id);
+      this.unsaved.add(match);
       this.affected.add(row.userId);
-      await this.passOn(row, match);
+      this.passOn(row, match);
     }
   }
 
   /** A player is followed no further once their next match already starts from the right level and count. */
-  private async passOn({ userId, after, earlier }: ChainRow, match: StoredMatch): Promise<void> {
-    const next = await this.nextMatch(userId, match);
+  private passOn({ userId, after, earlier }: ChainRow, match: StoredMatch): void {
+    const next = this.ahead.get(userId)?.find((later) => inOrderOfPlay(later, match) > 0);
     const row = next && Object.values(next.rows).find((seated) => seated.userId === userId);
     if (!next || !row) return void this.lastRowMoved.add(userId);
     if (row.before === after && row.earlier === oneMoreMatch(earlier)) return;
     Object.assign(row, { before: after, earlier: oneMoreMatch(earlier), stale: true });
-    this.unsaved.set(row, next.id);
+    this.unsaved.add(next);
     const place = this.agenda.findLastIndex((planned) => inOrderOfPlay(planned, next) >= 0);
     if (this.agenda[place] !== next) this.agenda.splice(place + 1, 0, next);
   }
 
-  private async nextMatch(userId: string, match: StoredMatch): Promise<StoredMatch | undefined> {
+  private hasReadPast(userId: string, match: StoredMatch): boolean {
     const read = this.ahead.get(userId);
-    const next = read?.find((later) => inOrderOfPlay(later, match) > 0);
-    if (next || (read && read.length < MATCHES_AHEAD)) return next;
-    const following = await queryRows<{ ids: string[] }>(
+    return read !== undefined && (read.length < MATCHES_AHEAD || inOrderOfPlay(read.at(-1) ?? match, match) > 0);
+  }
+
+  private async readAhead(userIds: string[], match: StoredMatch): Promise<void> {
+    const following = await queryRows<{ userId: string; ids: string[] }>(
       this.db,
-      sql`select to_json(array(select match_id from level_history where user_id = ${userId}
+      sql`select player as "userId", to_json(array(select match_id from level_history where user_id = player
         and (at, match_id) > (${new Date(match.endedAt).toISOString()}::timestamptz, ${match.id}::uuid)
-        order by at, match_id limit ${MATCHES_AHEAD})) as ids`,
+        order by at, match_id limit ${MATCHES_AHEAD})) as ids from unnest(${arrayOf(userIds)}::uuid[]) player`,
     );
-    const { ids } = only(following);
-    const unknown = ids.filter((id) => !this.known.has(id));
-    for (const later of await readStoredMatches(this.db, unknown)) this.known.set(later.id, later);
-    const matches = ids.flatMap((id) => this.known.get(id) ?? []);
-    this.ahead.set(userId, matches);
+    const unknown = new Set(following.flatMap(({ ids }) => ids).filter((id) => !this.known.has(id)));
+    for (const later of await readStoredMatches(this.db, [...unknown])) this.known.set(later.id, later);
+    for (const { userId, ids } of following)
+      this.ahead.set(
+        userId,
+        ids.flatMap((id) => this.known.get(id) ?? []),
+      );
     await letOthersRun();
-    return matches[0];
   }
 
   private async commit(): Promise<void> {
-    const rows = [...this.unsaved.keys()];
-    const column = (name: keyof ChainRow): SQLWrapper => sql.param(rows.map((row) => row[name]));
+    const matches = [...this.unsaved];
+    const rows = matches.flatMap((match) => SLOTS.map((slot) => match.rows[slot]));
+    // One look-up finds a match's four rows, and each picks its values by place, since ids are slow to parse.
+    const column = (name: keyof ChainRow, type: string): SQL =>
+      sql`(${arrayOf(rows.map((row) => row[name]))}::${sql.raw(type)}[])[place * 4 - 4 + slot]`;
+    const values = sql`${column('before', 'int2')}, ${column('after', 'int2')}, ${column('earlier', 'int2')}, ${column('stale', 'bool')}`;
     await this.db.transaction(async (tx) => {
       // A lost commit is harmless here: it takes the later ones with it and leaves its rows stale.
       await tx.execute(sql`set local synchronous_commit = off`);
-      await tx.execute(sql`update level_history h set before = r.before, after = r.after, earlier = r.earlier, stale = r.stale
-        from unnest(${sql.param([...this.unsaved.values()])}::uuid[], ${column('userId')}::uuid[], ${column('before')}::int2[],
-          ${column('after')}::int2[], ${column('earlier')}::int2[], ${column('stale')}::bool[]) r (match_id, user_id, before, after, earlier, stale)
-        where h.match_id = r.match_id and h.user_id = r.user_id`);
+      await tx.execute(sql`update level_history set (before, after, earlier, stale) = (${values})
+        from unnest(${arrayOf(matches.map(({ id }) => id))}::uuid[]) with ordinality unsaved (id, place)
+        where match_id = unsaved.id and (before, after, earlier, stale) <> (${values})`);
       if (this.lastRowMoved.size === 0) return;
       await tx.execute(
-        sql`update users set level = ${latestLevel(sql`users.id`)} where id = any(${sql.param([...this.lastRowMoved])}::uuid[])`,
+        sql`update users set level = ${latestLevel(sql`users.id`)} where id = any(${arrayOf([...this.lastRowMoved])}::uuid[])`,
       );
     });
     this.unsaved.clear();

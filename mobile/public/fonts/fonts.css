@@ -97,12 +97,12 @@
   src: url(ionicons.woff2);
   font-display: block;
   unicode-range:
-    U+f103, U+f105, U+f112, U+f113, U+f114, U+f133, U+f13f, U+f16a, U+f19f, U+f1c7, U+f1cf, U+f1d6, U+f1d8, U+f1db, U+f1dc, U+f1e7, U+f215,
-    U+f21a, U+f21d, U+f21e, U+f221, U+f229, U+f23b, U+f24a, U+f24b, U+f24c, U+f25b, U+f25d, U+f268, U+f26f, U+f284, U+f292, U+f293, U+f2a1,
-    U+f2b4, U+f2ba, U+f2cb, U+f2ce, U+f2e8, U+f307, U+f310, U+f311, U+f316, U+f341, U+f350, U+f356, U+f35f, U+f36a, U+f377, U+f379, U+f382,
-    U+f38f, U+f391, U+f398, U+f3a4, U+f3a9, U+f3ad, U+f3b5, U+f3b8, U+f3b9, U+f3bb, U+f3c4, U+f3c5, U+f3c8, U+f3d1, U+f432, U+f442, U+f443,
-    U+f451, U+f470, U+f475, U+f47d, U+f47f, U+f487, U+f488, U+f48b, U+f49f, U+f4a3, U+f4a6, U+f4a7, U+f4ac, U+f4ae, U+f4b2, U+f4b5, U+f4c6,
-    U+f4ce, U+f4d6, U+f4e7, U+f4fd, U+f4ff, U+f506, U+f511, U+f520, U+f52f, U+f550, U+f553, U+f55a, U+f55f, U+f565, U+f568, U+f569, U+f56b,
-    U+f56c, U+f571, U+f572, U+f579, U+f595, U+f5b0, U+f5b6, U+f5c5, U+f5c6, U+f5c8, U+f5c9, U+f5cb, U+f5dd, U+f5de, U+f5e3, U+f5f2, U+f5f6,
-    U+f5fb, U+f601, U+f602, U+f611, U+f614, U+f61a, U+f62b, U+f62c;
+    U+f103, U+f105, U+f112, U+f113, U+f114, U+f133, U+f13f, U+f151, U+f16a, U+f19f, U+f1c7, U+f1cf, U+f1d6, U+f1d8, U+f1db, U+f1dc, U+f1e7,
+    U+f215, U+f21a, U+f21d, U+f21e, U+f221, U+f229, U+f23b, U+f24a, U+f24b, U+f24c, U+f25b, U+f25d, U+f268, U+f26f, U+f284, U+f292, U+f293,
+    U+f2a1, U+f2b4, U+f2ba, U+f2cb, U+f2ce, U+f2e8, U+f307, U+f310, U+f311, U+f316, U+f341, U+f350, U+f356, U+f35f, U+f36a, U+f377, U+f379,
+    U+f382, U+f38f, U+f391, U+f398, U+f3a4, U+f3a9, U+f3ad, U+f3b5, U+f3b8, U+f3b9, U+f3bb, U+f3c4, U+f3c5, U+f3c8, U+f3d1, U+f432, U+f442,
+    U+f443, U+f451, U+f470, U+f475, U+f47d, U+f47f, U+f487, U+f488, U+f48b, U+f49f, U+f4a3, U+f4a6, U+f4a7, U+f4ac, U+f4ae, U+f4b2, U+f4b5,
+    U+f4c6, U+f4ce, U+f4d6, U+f4e7, U+f4fd, U+f4ff, U+f506, U+f511, U+f520, U+f52f, U+f550, U+f553, U+f55a, U+f55f, U+f565, U+f568, U+f569,
+    U+f56b, U+f56c, U+f571, U+f572, U+f579, U+f595, U+f5b0, U+f5b6, U+f5c5, U+f5c6, U+f5c8, U+f5c9, U+f5cb, U+f5dd, U+f5de, U+f5e3, U+f5f2,
+    U+f5f6, U+f5fb, U+f601, U+f602, U+f611, U+f614, U+f61a, U+f62b, U+f62c;
 }

@@ -15,7 +15,11 @@ export function eventsFrom(letters: string, { firstSeq = 1, deviceId = 'phone', 
 }
 
 /** One set of Standard unless `setup` says otherwise. A string is a guest. */
-export function startMatch(owner: Player, seats: ({ id: string } | string)[] = [owner, 'Max', 'Ana', 'Tom'], setup = {}) {
+export function startMatch(
+  owner: Pick<Player, 'id' | 'call'>,
+  seats: ({ id: string } | string)[] = [owner, 'Max', 'Ana', 'Tom'],
+  setup = {},
+) {
   const players = seats.map((seat, index) => ({
     slot: (index + 1) as 1,
     ...(typeof seat === 'string' ? { guestName: seat } : { userId: seat.id }),
@@ -28,7 +32,7 @@ export function startMatch(owner: Player, seats: ({ id: string } | string)[] = [
 
 /** Starts, scores and ends a match. `at` is when its points were played. */
 export async function playMatch(
-  owner: Player,
+  owner: Pick<Player, 'id' | 'call'>,
   seats: ({ id: string } | string)[],
   points = setFor('A'),
   { at = undefined as Date | string | undefined, setup = {} } = {},

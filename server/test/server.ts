@@ -22,7 +22,7 @@ export async function startServer(env: Record<string, string> = {}, open: (confi
   const codes = new Map<string, string>();
   const mailer = config.smtpUrl
     ? createMailer(config)
-    : { delivery: 'terminal' as const, sendCode: async ({ to, code }) => void codes.set(to, code) };
+    : { delivery: 'terminal' as const, sendCode: async ({ to, code }: { to: string; code: string }) => void codes.set(to, code) };
   let offset = 0;
   const clock = {
     now: () => new Date(Date.now() + offset),

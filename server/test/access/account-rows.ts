@@ -32,7 +32,7 @@ export const accountRows: Rows = {
   'DELETE /me/devices/:id': [
     OWNER,
     async ({ owner, device }) => ({
-      params: { id: (await (await device(owner.id)).call('GET /me/devices')).items.find((one) => one.current).id },
+      params: { id: (await (await device(owner.id)).call('GET /me/devices')).items.find((one) => one.current)!.id },
     }),
   ],
   'GET /me/passkeys': [SIGNED_IN],
@@ -42,7 +42,7 @@ export const accountRows: Rows = {
     OWNER,
     async ({ t, owner }) => {
       const passkey = { userId: owner.id, credentialId: unique(), publicKey: Buffer.of(1), counter: 0, name: 'Key', createdAt: new Date() };
-      return { params: { id: (await t.db.insert(passkeys).values(passkey).returning())[0].id } };
+      return { params: { id: (await t.db.insert(passkeys).values(passkey).returning())[0]!.id } };
     },
   ],
 

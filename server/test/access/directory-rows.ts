@@ -3,12 +3,12 @@ import { SIGNED_IN, type Rows, type Scene } from './scene';
 
 const club = { name: 'Sample Club', lat: 48.2, lng: 16.4, address: 'Sample Street 1', courtCount: 2, indoor: true };
 const venue = async ({ owner }: Scene) => ({ params: { id: (await owner.call('POST /venues', { body: club })).id } });
-const racket = async ({ owner }: Scene) => ({ params: { id: (await owner.call('GET /rackets')).items[0].id } });
+const racket = async ({ owner }: Scene) => ({ params: { id: (await owner.call('GET /rackets')).items[0]!.id } });
 
 async function tournament({ t, owner }: Scene) {
   const facts = { externalId: 'sample', name: 'Sample Cup', category: 'Mixed', venue: 'Sample Club', source: 'sample' as const };
   await saveTournaments(t.db, [{ ...facts, startDate: '2100-01-02', registrationDeadline: new Date('2100-01-01') }]);
-  return { params: { id: (await owner.call('GET /tournaments')).items[0].id } };
+  return { params: { id: (await owner.call('GET /tournaments')).items[0]!.id } };
 }
 
 export const directoryRows: Rows = {

@@ -45,7 +45,7 @@ export const friendRows: Rows = {
   'GET /avatars/:key': [
     ANYONE,
     async ({ person }) => ({
-      params: { key: (await (await person('pictured')).call('PUT /me/avatar', avatar())).avatarUrl.split('/').at(-1) },
+      params: { key: (await (await person('pictured')).call('PUT /me/avatar', avatar())).avatarUrl!.split('/').at(-1) },
     }),
   ],
 
@@ -55,7 +55,7 @@ export const friendRows: Rows = {
     OWNER,
     async (scene) => {
       await requestToOwner(scene);
-      return { params: { id: (await scene.owner.call('GET /notifications')).items[0].id }, body: { andOlder: true } };
+      return { params: { id: (await scene.owner.call('GET /notifications')).items[0]!.id }, body: { andOlder: true } };
     },
   ],
 };

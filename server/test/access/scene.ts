@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { RouteKey } from '@padel/contract';
+import { only } from '../../src/db/database';
 import { blocks, users } from '../../src/db/schema';
 import type { TestServer } from '../harness';
 import { playMatch, startMatch } from '../matches';
@@ -43,10 +44,16 @@ export async function setScene(t: TestServer) {
   async function person(name: string) {
     const username = `${name}_${unique()}`;
     const row = { username, email: `${username}.${PRIVATE_MAIL}@example.org`, displayName: name, country: 'AT', createdAt: t.clock.now() };
-    const [{ id }] = await t.db.insert(users).values(row).returning();
+    const { id } = only(await t.db.insert(users).values(row).returning());
     return { ...(await device(id)), username };
   }
-  const [owner, player, friend, blocked, stranger] = await Promise.all(['owner', 'player', 'friend', 'blocked', 'stranger'].map(person));
+  const [owner, player, friend, blocked, stranger] = await Promise.all([
+    person('owner'),
+    person('player'),
+    person('friend'),
+    person('blocked'),
+    person('stranger'),
+  ]);
   await t.befriend(owner, player, friend);
   // The blocked one is a friend of a player on court, so only the block keeps them out.
   await t.befriend(player, blocked);

@@ -8,7 +8,7 @@ import type { AppThunk } from './reducer';
 type Entry = NonNullable<Parameters<typeof queriesRestored>[0][string]>;
 
 const NAME = 'queries';
-const MAX_CHARACTERS = 500_000;
+export const MAX_CHARACTERS = 500_000;
 const SAVE_AFTER_MS = 200;
 
 /** The last good result of each query, oldest first. It outlives RTK Query's own entries, which go when they turn stale. */
@@ -25,7 +25,7 @@ function keep(key: string, entry: Entry): void {
   const short = { ...entry, data: firstPageOnly(entry.data) } as Entry;
   const size = JSON.stringify(short).length;
   saved.delete(key);
-  if (size < MAX_CHARACTERS / 4) saved.set(key, { entry: short, size });
+  if (size < MAX_CHARACTERS / 2) saved.set(key, { entry: short, size });
 
   let total = [...saved.values()].reduce((sum, kept) => sum + kept.size, 0);
   for (const [oldest, kept] of saved) {

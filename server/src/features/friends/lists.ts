@@ -1,4 +1,4 @@
-import { id, text, type PlayRecord } from '@padel/contract';
+import { id, text, type PlayRecord, type PublicUser } from '@padel/contract';
 import { and, desc, eq, gt, inArray, ne, not, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import { areFriends, blockedBetween, friendIdsOf, maySeeMatch } from '../../access';
@@ -12,12 +12,14 @@ import { selectRelatedUsers } from './people';
 import { NEVER_PLAYED, recordsOf } from './record';
 
 /** Large, since the first page is what a phone keeps for picking players offline. */
-const FRIENDS_PER_PAGE = 250;
+const FRIENDS_PER_PAGE = 500;
 const USUAL_MEANS_SINCE = 90 * DAY;
 const MAX_SUGGESTIONS = 12;
 const MAX_LIVE_MATCHES = 50;
 /** A match that nobody ended stays live for a day, long after its players have gone home. */
 const OFF_COURT_AFTER = 2 * HOUR;
+
+type FriendRow = PublicUser & { recent: number; name: string; record: PlayRecord | null };
 
 const friendKey = z.tuple([z.int32(), z.int32(), text(40), id]);
 
@@ -26,19 +28,22 @@ export function listRoutes({ clock, db, matches, route }: Parts): void {
 
   route('GET /friends', async ({ caller: { userId }, query }) => {
     const after = readCursor(query.cursor, friendKey);
-    const recent = sql<number>`-coalesce(record.recent, 0)`;
-    const played = sql<number>`-coalesce(record.played, 0)`;
-    const name = sql<string>`trim(left(lower(${users.displayName}), 12))`;
-    const key = sql`${recent}, ${played}, ${name}, ${users.id}`;
-    const rows = await db
-      .select({ ...publicUserColumns, recent, name, record: sql<PlayRecord | null>`to_json(record)` })
-      .from(sql`${friendIdsOf(userId)} friend`)
-      .innerJoin(users, sql`${users.id} = friend.id`)
-      .leftJoin(sql`${records(userId)} record`, sql`record.id = friend.id`)
-      .where(after && sql`(${key}) > ${after}`)
-      .orderBy(key)
-      .limit(FRIENDS_PER_PAGE + 1);
-    const friends = rows.map((row) => ({ ...row, record: row.record ?? NEVER_PLAYED }));
+    const key = sql`recent, rarity, name, id`;
+    const columns = Object.entries(publicUserColumns).map(([name, column]) => sql`${column} as ${sql.identifier(name)}`);
+    // One JSON value, since the drivers take longer over 500 rows than the database does.
+    const [page] = await queryRows<{ rows: FriendRow[] | null }>(
+      db,
+      sql`select json_agg(listed order by ${key}) as rows from (
+        select * from (
+          select ${sql.join(columns, sql`, `)}, -coalesce(record.recent, 0) as recent, -coalesce(record.played, 0) as rarity,
+            trim(left(lower(${users.displayName}), 12)) as name, record
+          from ${friendIdsOf(userId)} friend
+          join users on users.id = friend.id
+          left join ${records(userId)} record on record.id = friend.id) friends
+        where ${after ? sql`(${key}) > ${after}` : sql`true`}
+        order by ${key} limit ${FRIENDS_PER_PAGE + 1}) listed`,
+    );
+    const friends = (page?.rows ?? []).map((row) => ({ ...row, record: row.record ?? NEVER_PLAYED }));
     return pageOf(friends, (friend) => [friend.recent, -friend.record.played, friend.name, friend.id], FRIENDS_PER_PAGE);
   });
 

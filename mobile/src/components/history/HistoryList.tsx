@@ -5,6 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column, EmptyState, List, Text } from '@/components/ui';
 import { useDates } from '@/lib/dates';
+import { isUnreachable } from '@/lib/http';
+import { itemsOf } from '@/store/api';
+import { olderThan, useSavedHistory, useSaveHistory } from '@/store/history-saved';
 import { spacing } from '@/theme';
 import { KeptNotes } from './KeptNotes';
 import { MatchCard } from './MatchCard';
@@ -14,8 +17,12 @@ import { useOwnMatches } from './useOwnMatches';
 export function HistoryList({ filter, onClear }: { filter: HistoryFilter; onClear: () => void }): ReactElement {
   const { t } = useTranslation('history');
   const dates = useDates();
-  const { query, matches, isUnsent } = useOwnMatches(filter);
+  const { query, matches: loaded, isUnsent } = useOwnMatches(filter);
   const isFiltered = Object.keys(filter).length > 0;
+  useSaveHistory(isFiltered ? undefined : query.currentData);
+  const saved = useSavedHistory(!isFiltered && !!query.hasNextPage && isUnreachable(query.error));
+  const listed = itemsOf(query.currentData);
+  const matches = [...loaded, ...olderThan(listed, saved).filter((match) => !isUnsent(match))];
   const monthOf = (match: Match | undefined): string | undefined =>
     match && (match.endedAt ? dates.month(match.endedAt) : t('summary.live'));
 

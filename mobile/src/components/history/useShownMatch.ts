@@ -3,6 +3,7 @@ import { standingPoints, type LoggedPoint, type Team } from '@padel/rules';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { usableData, type QueryState } from '@/components/ui/QueryView';
 import { useListedMatch, useViewedEventsQuery, useViewedMatchQuery } from '@/store/history';
+import { useSavedHistory } from '@/store/history-saved';
 import { useMatchView, type ScorerView } from '@/store/scoring';
 
 export type ShownMatch = {
@@ -24,7 +25,9 @@ export function useShownMatch(id: string): ShownMatch {
   const input = view.missing ? { params: { id } } : skipToken;
   const query = useViewedMatchQuery(input);
   const events = useViewedEventsQuery(input).currentData?.items;
-  const listed = useListedMatch(id);
+  const loaded = useListedMatch(id);
+  const saved = useSavedHistory(!loaded && view.missing === 'offline');
+  const listed = loaded ?? saved.find((match) => match.id === id);
 
   const elsewhere = view.missing === 'deleted' ? undefined : view.missing && usableData(query);
   const match = view.match ?? elsewhere ?? (view.missing === 'offline' || !view.missing ? listed : undefined);

@@ -149,6 +149,11 @@ export const matchRoutes = {
     }),
     reply: matchLog,
   },
+  'GET /me/set-aside': {
+    summary: 'The matches in which your watch’s set-aside taps wait for an answer, latest first',
+    access: 'user',
+    reply: list(z.object({ matchId: id })),
+  },
   'DELETE /matches/:id/set-aside/:setAsideId': {
     summary: 'Mark your watch’s set-aside taps as settled',
     access: 'user',

@@ -23,6 +23,7 @@ export const matchRows: Rows = {
   'GET /matches/:id': [andWatch(FRIENDS), shared()],
   'DELETE /matches/:id': [OWNER, live()],
   'GET /me/live-matches': [andWatch(SIGNED_IN)],
+  'GET /me/set-aside': [SIGNED_IN],
   'POST /matches/:id/events': [andWatch(PLAYERS), live(() => [{ ...tap(), seq: 1, prevId: null }])],
   'POST /matches/:id/hand-over': [andWatch(PLAYERS), live(() => ({ baseSeq: 0, baseId: null, taps: [tap()], finish: false }))],
   'GET /matches/:id/events': [andWatch(FRIENDS), shared()],

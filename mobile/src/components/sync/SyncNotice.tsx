@@ -2,11 +2,13 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui';
 import { useSyncViews } from '@/store/scoring';
+import { useFollowSetAside } from '@/store/scoring-set-aside';
 import { StatusSheet } from './StatusSheet';
 
 /** On Home: taps that were set aside and need the player, one match at a time. */
 export function SyncNotice(): ReactElement | null {
   const { t } = useTranslation('sync');
+  useFollowSetAside();
   const views = useSyncViews();
   const [openId, setOpenId] = useState<string>();
   const first = views.find(({ questions, parked }) => questions.length + parked.length > 0);

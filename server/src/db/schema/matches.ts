@@ -144,5 +144,5 @@ export const setAsideTaps = pgTable(
     /** A settled row stays, so that a watch which repeats its call does not raise the question again. */
     settledAt: instant(),
   },
-  (table) => [index('set_aside_taps_by_match').on(table.matchId)],
+  (table) => [index('set_aside_taps_by_match').on(table.matchId), index('set_aside_taps_by_user').on(table.userId)],
 );

@@ -1,10 +1,11 @@
 import { EventEmitter } from 'node:events';
 import type { matchLog } from '@padel/contract';
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, desc, eq, isNull, max } from 'drizzle-orm';
 import type { z } from 'zod';
 import type { Caller } from '../../access';
 import { setAsideTaps } from '../../db/schema';
 import { notFound } from '../../http/errors';
+import { wholeList } from '../../http/paging';
 import type { Parts } from './parts';
 import { eventsOf, matchViews, type MatchView } from './views';
 
@@ -17,6 +18,8 @@ export async function viewOf({ db }: Pick<Parts, 'db'>, viewerId: string | null,
 }
 
 /** How a scoring device catches up: at once, or by long-polling where it has no socket. */
+const MAX_UNSETTLED_MATCHES = 10;
+
 export function followingRoutes(parts: Parts): ReadLog {
   const { access, app, bus, db, route } = parts;
   const advanced = new EventEmitter().setMaxListeners(0);
@@ -54,6 +57,18 @@ export function followingRoutes(parts: Parts): ReadLog {
     await access.requireMatchRole(await access.admit('scorer', request.headers.authorization), id, 'player');
     return readLog(caller, id, after);
   });
+
+  route('GET /me/set-aside', async ({ caller }) =>
+    wholeList(
+      await db
+        .select({ matchId: setAsideTaps.matchId })
+        .from(setAsideTaps)
+        .where(and(eq(setAsideTaps.userId, caller.userId), isNull(setAsideTaps.settledAt)))
+        .groupBy(setAsideTaps.matchId)
+        .orderBy(desc(max(setAsideTaps.createdAt)))
+        .limit(MAX_UNSETTLED_MATCHES),
+    ),
+  );
 
   route('DELETE /matches/:id/set-aside/:setAsideId', async ({ caller, params }) => {
     await db

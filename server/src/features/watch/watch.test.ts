@@ -132,6 +132,11 @@ describe('handing a queue over', () => {
     const ended = await onCourt();
     await ended.phone.call('POST /matches/:id/finish', { params: ended.params, body: {} });
     expect(await ended.handOver(tapsFrom('A'))).toMatchObject({ match: { state: 'abandoned' }, events: [], setAside: [{ baseSeq: 0 }] });
+    const waiting = async () => (await ended.phone.call('GET /me/set-aside')).items.map(({ matchId }) => matchId);
+    expect(await waiting()).toContain(ended.params.id);
+    const [asked] = (await ended.handOver([])).setAside;
+    await ended.phone.call('DELETE /matches/:id/set-aside/:setAsideId', { params: { ...ended.params, setAsideId: asked!.id } });
+    expect(await waiting()).not.toContain(ended.params.id);
 
     const idle = await onCourt('A');
     const taps = tapsFrom('AB');

@@ -26,7 +26,7 @@ export function useFriendsPlaying(watching: boolean): Match[] {
     const socket = openSocket({ token });
     socket.on('connect', () => {
       setDropped(false);
-      void Promise.allSettled(followed.split(',').map((matchId) => socket.emitWithAck('match:join', { matchId }))).then(
+      void Promise.allSettled(followed.split(',').map((matchId) => socket.emitWithAck('match:join', { matchId, glancing: true }))).then(
         () => void (socket.connected && refetch()),
       );
     });

@@ -38,7 +38,8 @@ export const serverEvents = {
 };
 
 export const clientEvents = {
-  'match:join': z.object({ matchId: id }),
+  /** `glancing` is for a score that shows in a list: it does not count as watching. */
+  'match:join': z.object({ matchId: id, glancing: z.boolean().optional() }),
   'match:leave': z.object({ matchId: id }),
 };
 

@@ -5,13 +5,14 @@ import { bearerToken, type Access, type Caller } from '../access';
 import { MINUTE } from '../clock';
 import { ApiError, asApiError, invalidInput, notFound } from '../http/errors';
 import type { Bus } from './bus';
-import { matchRoom, playersRoom, userRoom } from './rooms';
+import { matchRoom, playersRoom, userRoom, watchersRoom } from './rooms';
 
 const MAX_MATCHES_PER_SOCKET = 600;
 const MAX_EVENTS_PER_MINUTE = 2400;
 
 type Visitor = { caller: Caller } | { caller: null; shareToken: string; matchId: string };
-type Connection = Visitor & { socket: Socket; following: Set<string> };
+type Interest = { matchId: string; glancing?: boolean };
+type Connection = Visitor & { socket: Socket; following: Map<string, Interest> };
 
 type Parts = { io: Server; bus: Bus; access: Access; log: FastifyBaseLogger; audienceChanged(matchId: string): void };
 
@@ -32,34 +33,36 @@ export function acceptSockets({ io, bus, access, log, audienceChanged }: Parts):
     return false;
   }
 
-  function enter({ socket, following }: Connection, matchId: string, asPlayer: boolean): void {
+  function enter({ socket, following }: Connection, interest: Interest, asPlayer: boolean): void {
     if (!socket.connected) return;
-    following.add(matchId);
+    const { matchId, glancing } = interest;
+    following.set(matchId, interest);
     void socket.join(matchRoom(matchId));
     void (asPlayer ? socket.join(playersRoom(matchId)) : socket.leave(playersRoom(matchId)));
+    void (asPlayer || glancing ? socket.leave(watchersRoom(matchId)) : socket.join(watchersRoom(matchId)));
     audienceChanged(matchId);
   }
 
-  function leave({ socket, following }: Connection, matchId: string): void {
+  function leave({ socket, following }: Connection, { matchId }: Interest): void {
     if (!following.delete(matchId)) return;
-    void socket.leave(matchRoom(matchId));
-    void socket.leave(playersRoom(matchId));
+    for (const room of [matchRoom, playersRoom, watchersRoom]) void socket.leave(room(matchId));
     audienceChanged(matchId);
   }
 
-  async function join(connection: Connection, matchId: string): Promise<void> {
+  async function join(connection: Connection, interest: Interest): Promise<void> {
     if (connection.following.size >= MAX_MATCHES_PER_SOCKET) {
       throw new ApiError('rate_limited', `One connection can follow ${MAX_MATCHES_PER_SOCKET} matches.`);
     }
-    enter(connection, matchId, await playsIn(connection, matchId));
+    enter(connection, interest, await playsIn(connection, interest.matchId));
   }
 
   async function recheck(connection: Connection, matchId: string): Promise<void> {
     try {
       const asPlayer = await playsIn(connection, matchId);
-      if (connection.following.has(matchId)) enter(connection, matchId, asPlayer);
+      const interest = connection.following.get(matchId);
+      if (interest) enter(connection, interest, asPlayer);
     } catch (error) {
-      leave(connection, matchId);
+      leave(connection, { matchId });
       // When the answer is unknown, the client reconnects and asks again.
       if (asApiError(error).statusCode >= 500) return void connection.socket.conn.close();
       connection.socket.emit('match:gone', { matchId });
@@ -71,7 +74,7 @@ export function acceptSockets({ io, bus, access, log, audienceChanged }: Parts):
     let budget = { left: 0, until: 0 };
     // One at a time, so that a leave cannot overtake the join before it.
     let latest = Promise.resolve();
-    const answer = (name: keyof typeof clientEvents, act: (connection: Connection, matchId: string) => Promise<void> | void): void =>
+    const answer = (name: keyof typeof clientEvents, act: (connection: Connection, interest: Interest) => Promise<void> | void): void =>
       void connection.socket.on(name, (...parameters: unknown[]) => {
         if (Date.now() > budget.until) budget = { left: MAX_EVENTS_PER_MINUTE, until: Date.now() + MINUTE };
         if (budget.left-- <= 0) return void connection.socket.disconnect(true);
@@ -81,7 +84,7 @@ export function acceptSockets({ io, bus, access, log, audienceChanged }: Parts):
           try {
             const input = clientEvents[name].safeParse(parameters[0]);
             if (!input.success) throw invalidInput(input.error, name);
-            await act(connection, input.data.matchId);
+            await act(connection, input.data);
             acknowledge?.({ ok: true });
           } catch (error) {
             acknowledge?.({ ok: false, ...refusal(error).toReply() });
@@ -112,14 +115,14 @@ export function acceptSockets({ io, bus, access, log, audienceChanged }: Parts):
   });
 
   io.on('connection', (socket) => {
-    const connection: Connection = { ...(socket.data as Visitor), socket, following: new Set() };
+    const connection: Connection = { ...(socket.data as Visitor), socket, following: new Map() };
     connections.add(connection);
-    if (!connection.caller) enter(connection, connection.matchId, false);
+    if (!connection.caller) enter(connection, { matchId: connection.matchId }, false);
     else if (connection.caller.kind !== 'watch') void socket.join(userRoom(connection.caller.userId));
     listen(connection);
     socket.on('disconnect', () => {
       connections.delete(connection);
-      connection.following.forEach(audienceChanged);
+      for (const matchId of connection.following.keys()) audienceChanged(matchId);
     });
   });
 
@@ -130,7 +133,7 @@ export function acceptSockets({ io, bus, access, log, audienceChanged }: Parts):
   bus.on('accessChanged', ({ userIds = [], matchIds = [] }) => {
     for (const connection of connections) {
       const wholly = connection.caller && userIds.includes(connection.caller.userId);
-      for (const matchId of connection.following) if (wholly || matchIds.includes(matchId)) void recheck(connection, matchId);
+      for (const matchId of connection.following.keys()) if (wholly || matchIds.includes(matchId)) void recheck(connection, matchId);
     }
   });
 }

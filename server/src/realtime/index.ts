@@ -5,7 +5,7 @@ import type { z } from 'zod';
 import type { Access } from '../access';
 import type { Bus } from './bus';
 import { acceptSockets } from './connections';
-import { matchRoom, playersRoom, userRoom } from './rooms';
+import { matchRoom, playersRoom, userRoom, watchersRoom } from './rooms';
 
 type Payload<Name extends ServerEventName> = z.output<(typeof serverEvents)[Name]>;
 
@@ -33,8 +33,7 @@ export function createRealtime(parts: { io: Server; clustered: boolean; bus: Bus
   }
   bus.on('emit', ({ rooms, name, payload }) => io.local.to(rooms).emit(name, payload));
 
-  const sizeOf = (room: string): number => io.of('/').adapter.rooms.get(room)?.size ?? 0;
-  const watchingHere = (matchId: string): number => sizeOf(matchRoom(matchId)) - sizeOf(playersRoom(matchId));
+  const watchingHere = (matchId: string): number => io.of('/').adapter.rooms.get(watchersRoom(matchId))?.size ?? 0;
   io.on('countWatching', (matchId: string, answer: (count: number) => void) => answer(watchingHere(matchId)));
 
   return {

@@ -20,7 +20,7 @@ function Game({ game, sides }: { game: GameRecord; sides: Sides }): ReactElement
   return (
     <View accessible role="img" aria-label={t(`stats.${kind}`, { score, names: sides[team] })} style={[styles.game, teamPaints[team]]}>
       {game.isBreak && <Icon name="flash" size={11} color={ink} />}
-      <Text variant="label" color={ink} tabular>
+      <Text variant="label" color={ink}>
         {score}
       </Text>
     </View>

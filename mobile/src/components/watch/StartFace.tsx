@@ -27,7 +27,7 @@ function Choice({ verb, players, detail, live, onPress }: ChoiceProps): ReactEle
       <Text variant="label" color="white" numberOfLines={1}>
         {b}
       </Text>
-      <Text variant="caption" color="onGreen" tabular>
+      <Text variant="caption" color="onGreen">
         {detail}
       </Text>
     </Touchable>

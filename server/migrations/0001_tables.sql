@@ -547,6 +547,7 @@ CREATE INDEX "matches_by_owner" ON "matches" USING btree ("owner_id","ended_at")
 CREATE INDEX "matches_live" ON "matches" USING btree ("owner_id") WHERE state = 'live';--> statement-breakpoint
 CREATE INDEX "matches_in_order_of_play" ON "matches" USING btree ("ended_at","id") WHERE rated;--> statement-breakpoint
 CREATE INDEX "set_aside_taps_by_match" ON "set_aside_taps" USING btree ("match_id");--> statement-breakpoint
+CREATE INDEX "set_aside_taps_by_user" ON "set_aside_taps" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "play_requests_by_position" ON "play_requests" USING btree ("lat","lng");--> statement-breakpoint
 CREATE INDEX "play_requests_by_user" ON "play_requests" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "messages_in_order" ON "messages" USING btree ("thread_id","position");--> statement-breakpoint

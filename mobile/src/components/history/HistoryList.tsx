@@ -21,7 +21,7 @@ export function HistoryList({ filter, onClear }: { filter: HistoryFilter; onClea
   const isFiltered = Object.keys(filter).length > 0;
   useSaveHistory(isFiltered ? undefined : query.currentData);
   const saved = useSavedHistory(!isFiltered && !!query.hasNextPage && isUnreachable(query.error));
-  const listed = itemsOf(query.currentData);
+  const listed = itemsOf<Match>(query.currentData);
   const matches = [...loaded, ...olderThan(listed, saved).filter((match) => !isUnsent(match))];
   const monthOf = (match: Match | undefined): string | undefined =>
     match && (match.endedAt ? dates.month(match.endedAt) : t('summary.live'));

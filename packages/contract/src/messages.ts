@@ -63,7 +63,7 @@ export const messageRoutes = {
   },
 } satisfies Routes;
 
-export const messageErrors = { cannot_message: 403 } as const;
+export const messageErrors = { cannot_message: 404 } as const;
 
 export const newMessageEvent = z.object({ id, threadId: id, senderId: id });
 

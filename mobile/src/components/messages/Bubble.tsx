@@ -20,7 +20,7 @@ export function Bubble({ own, body, caption, failed, card, children }: Props): R
           </Text>
         </View>
       )}
-      <Text variant="caption" color={failed ? 'coral' : 'muted'}>
+      <Text variant="caption" color={failed ? 'coral' : 'muted'} style={own && styles.ownCaption}>
         {caption}
       </Text>
       {children}
@@ -32,6 +32,7 @@ const styles = StyleSheet.create({
   message: { alignItems: 'flex-start', paddingVertical: spacing.xs },
   right: { alignItems: 'flex-end' },
   card: { width: '85%' },
+  ownCaption: { textAlign: 'right' },
   bubble: {
     maxWidth: '85%',
     paddingHorizontal: spacing.lg,

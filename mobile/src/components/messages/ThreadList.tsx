@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PlayerPicker } from '@/components/friends/PlayerPicker';
-import { Avatar, Button, Column, CountBadge, EmptyState, List, Row, Screen, Text } from '@/components/ui';
+import { Avatar, Button, Column, EmptyState, List, Row, Screen, Tag, Text } from '@/components/ui';
 import { useDates } from '@/lib/dates';
 import { useThreadsInfiniteQuery } from '@/store/messages';
 
@@ -29,7 +29,7 @@ export function ThreadList({ shared }: { shared: Attachment | null }): ReactElem
       trailing={
         <Column gap="xs" center>
           <Text variant="caption">{dates.ago(lastAt)}</Text>
-          <CountBadge count={unread} />
+          {unread > 0 && <Tag tone="coral" label={t('unread', { count: unread })} />}
         </Column>
       }
       highlighted={unread > 0}

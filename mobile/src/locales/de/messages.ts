@@ -3,6 +3,7 @@ import type en from '../en/messages';
 export default {
   title: 'Nachrichten',
   unreadButton: 'Nachrichten, {{count}} ungelesen',
+  unread: '{{count}} neu',
   new: 'Neue Nachricht',
   sendTo: 'Senden an',
   emptyTitle: 'Noch keine Nachrichten',

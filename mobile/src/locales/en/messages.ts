@@ -1,6 +1,7 @@
 export default {
   title: 'Messages',
   unreadButton: 'Messages, {{count}} unread',
+  unread: '{{count}} new',
   new: 'New message',
   sendTo: 'Send to',
   emptyTitle: 'No messages yet',

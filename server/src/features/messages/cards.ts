@@ -1,5 +1,5 @@
 import type { Attachment } from '@padel/contract';
-import { and, eq, inArray, not } from 'drizzle-orm';
+import { and, inArray, not } from 'drizzle-orm';
 import { blockedBetween, maySeeMatch, maySeeSession } from '../../access';
 import type { Core } from '../../core';
 import { matches, sessions, tournaments, users } from '../../db/schema';

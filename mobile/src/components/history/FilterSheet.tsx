@@ -1,3 +1,4 @@
+import { subMonths } from 'date-fns/subMonths';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, DateTimeField, List, QueryView, Row, Rows, SearchField, Sheet, Text } from '@/components/ui';
@@ -18,7 +19,7 @@ function DayRange({ onPick }: Pick<Props, 'onPick'>): ReactElement {
   const { t } = useTranslation('history');
   const dates = useDates();
   const [today] = useState(() => new Date());
-  const [from, setFrom] = useState(today);
+  const [from, setFrom] = useState(() => subMonths(today, 1));
   const [to, setTo] = useState(today);
   const apply = (): void => onPick({ key: 'custom', label: `${dates.date(from)} – ${dates.date(to)}`, filter: daysBetween(from, to) });
   return (

@@ -1,7 +1,7 @@
 import type { KeptNote } from '@padel/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, IconButton, Inline, List, Row, Rows, Sheet, Text, toastError } from '@/components/ui';
+import { Button, Card, IconButton, Inline, Row, Rows, Sheet, Text, toastError } from '@/components/ui';
 import { useDates } from '@/lib/dates';
 import { useKeptNotesQuery, useRemoveKeptNoteMutation } from '@/store/history';
 
@@ -45,8 +45,10 @@ export function KeptNotes(): ReactElement | null {
       <Rows>
         <Row icon="document-text-outline" label={t('kept.title')} value={String(notes.length)} onPress={() => setOpen(true)} />
       </Rows>
-      <Sheet visible={open} scroll={false} title={t('kept.title')} onClose={() => setOpen(false)}>
-        <List items={notes} keyOf={({ matchId }) => matchId} renderItem={(note) => <NoteCard key={note.matchId} {...note} />} />
+      <Sheet visible={open} title={t('kept.title')} onClose={() => setOpen(false)}>
+        {notes.map((note) => (
+          <NoteCard key={note.matchId} {...note} />
+        ))}
       </Sheet>
     </>
   );

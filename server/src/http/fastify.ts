@@ -2,9 +2,10 @@ import cors from '@fastify/cors';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import Fastify, { type FastifyInstance, type FastifyReply, type FastifyRequest } from 'fastify';
-import { jsonSchemaTransform, serializerCompiler } from 'fastify-type-provider-zod';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import type { z } from 'zod';
 import type { Config } from '../config';
+import { allowListed, inputParser } from './compiled';
 import { asApiError, invalidInput } from './errors';
 import { securityHeaders } from './security-headers';
 
@@ -46,10 +47,14 @@ export async function createFastify(config: Config): Promise<FastifyInstance> {
   });
 
   app.setValidatorCompiler<z.ZodType>(({ schema, httpPart = 'input' }) => (data) => {
-    const result = schema.safeParse(data);
+    const result = inputParser(schema).safeParse(data);
     return result.success ? { value: result.data } : { error: invalidInput(result.error, httpPart) };
   });
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler<z.ZodType>(
+    ({ schema }) =>
+      (data) =>
+        JSON.stringify(allowListed(schema, data)),
+  );
   app.setErrorHandler(sendError);
   acceptEmptyJson(app);
 

@@ -3,6 +3,7 @@ import type { FastifyBaseLogger } from 'fastify';
 import type { Server } from 'socket.io';
 import type { z } from 'zod';
 import type { Access } from '../access';
+import { allowListed } from '../http/compiled';
 import type { Bus } from './bus';
 import { acceptSockets } from './connections';
 import { matchRoom, playersRoom, userRoom, watchersRoom } from './rooms';
@@ -27,9 +28,8 @@ export function createRealtime(parts: { io: Server; clustered: boolean; bus: Bus
   acceptSockets({ ...parts, audienceChanged: (matchId) => audienceListeners.forEach((listener) => listener(matchId)) });
 
   function emit<Name extends ServerEventName>(rooms: string[], name: Name, payload: Payload<Name>): void {
-    const schema: z.ZodType = serverEvents[name];
     // With no room at all, Socket.IO would send to everyone.
-    if (rooms.length > 0) bus.publish('emit', { rooms, name, payload: schema.encode(payload) });
+    if (rooms.length > 0) bus.publish('emit', { rooms, name, payload: allowListed(serverEvents[name], payload) });
   }
   bus.on('emit', ({ rooms, name, payload }) => io.local.to(rooms).emit(name, payload));
 

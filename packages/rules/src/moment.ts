@@ -15,7 +15,9 @@ export function momentOf(state: MatchState): Moment {
   if (state.decided || state.phase === 'round') {
     return { deciding: null, breakPoint: null, setPoint: [], matchPoint: [], changeEnds: false };
   }
-  const setPoint = TEAMS.filter((team) => playPoint(state, team).finished.length > state.finished.length);
+  const race = pointRace(state.rules, state.phase);
+  const gamePoint = TEAMS.filter((team) => isRaceWon(race, plusOne(state.points, team)));
+  const setPoint = gamePoint.filter((team) => playPoint(state, team).finished.length > state.finished.length);
   return {
     deciding: decidingPoint(state),
     breakPoint: breakPointOf(state, teamOf(state.rotation.server)),

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gradient, Icon, Text, Touchable } from '@/components/ui';
 import { joinFacts } from '@/lib/format';
+import { instantTap } from '@/lib/instantTap';
 import { colors, radius, shadows, sizes, spacing } from '@/theme';
 import { pairingIn, playerName, teamNames, type Scored } from './format';
 
@@ -97,8 +98,9 @@ const Pad = memo(function Pad({ team, first, second, points, verdict, serves, fo
     </>
   );
   if (!onPoint) return <View style={look}>{face}</View>;
+  const press = (): void => onPoint(team);
   return (
-    <Touchable label={label} testID={`pad-${team}`} disabled={disabled} onPress={() => onPoint(team)} style={look}>
+    <Touchable label={label} testID={`pad-${team}`} disabled={disabled} onPress={press} {...(!disabled && instantTap(press))} style={look}>
       {face}
     </Touchable>
   );

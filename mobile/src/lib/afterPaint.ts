@@ -9,7 +9,8 @@ let painted: Promise<void> | undefined;
 export function afterPaint(): Promise<void> {
   if (AppState.currentState !== 'active') return Promise.resolve();
   return (painted ??= new Promise<void>((resolve) => {
-    requestAnimationFrame(() => requestAnimationFrame(() => resolve()));
+    // In a timer, since work inside an animation frame would hold up that frame in turn.
+    requestAnimationFrame(() => requestAnimationFrame(() => setTimeout(resolve)));
     setTimeout(resolve, LONGEST_WAIT_MS);
   }).then(() => (painted = undefined)));
 }

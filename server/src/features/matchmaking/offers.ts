@@ -1,7 +1,7 @@
 import { requestsMatch, sharedWindow, type PlayRequest } from '@padel/rules';
-import { and, between, eq, gt, gte, inArray, lt, lte, ne, not, sql, type SQL } from 'drizzle-orm';
+import { and, between, gt, gte, inArray, lt, lte, ne, not, sql, type SQL } from 'drizzle-orm';
 import { blockedBetween } from '../../access';
-import type { Db } from '../../db/database';
+import { queryRows, type Db } from '../../db/database';
 import { playRequests, users } from '../../db/schema';
 import type { Reply } from '../../http/router';
 import { publicUserColumns } from '../accounts';
@@ -14,13 +14,18 @@ const OFFERS_SHOWN = 20;
 
 /** With each author's level as it is now. */
 export async function selectRequests(db: Db, where: SQL | undefined): Promise<OpenRequest[]> {
-  const rows = await db
-    .select({ request: playRequests, level: users.level })
-    .from(playRequests)
-    .innerJoin(users, eq(users.id, playRequests.userId))
-    .where(where)
-    .orderBy(playRequests.from, playRequests.id);
-  return rows.map(({ request, level }) => ({ ...request, level, from: request.from.getTime(), to: request.to.getTime() }));
+  // One JSON value, since the drivers take longer over a city's rows than the database does.
+  // "offset 0" makes it look up the authors of the few fitting requests, instead of reading all users.
+  const [found] = await queryRows<{ rows: OpenRequest[] | null }>(
+    db,
+    sql`select json_agg(listed order by "from", id) as rows from (
+      select play_requests.id, user_id as "userId", place_name as "placeName", lat, lng, radius_km as "radiusKm", users.level,
+        level_min as "levelMin", level_max as "levelMax",
+        round(date_part('epoch', "from") * 1000) as "from", round(date_part('epoch', "to") * 1000) as "to"
+      from play_requests, lateral (select level from users where users.id = user_id offset 0) users
+      where ${where ?? sql`true`}) listed`,
+  );
+  return found?.rows ?? [];
 }
 
 /** The database narrows the field, and the rule decides. */

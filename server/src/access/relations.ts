@@ -9,8 +9,9 @@ const uuid = (id: Id): SQL => sql`${id}::uuid`;
 
 /** A block works both ways, whoever set it. */
 export function blockedBetween(one: Id, other: Id): SQL<boolean> {
-  return sql`(exists (select from blocks b where b.blocker_id = ${uuid(one)} and b.blocked_id = ${uuid(other)})
-    or exists (select from blocks b where b.blocker_id = ${uuid(other)} and b.blocked_id = ${uuid(one)}))`;
+  // As a set of `one`'s blocks, which is read once however many others are tested against it.
+  return sql`coalesce(${uuid(other)} in (select b.blocked_id from blocks b where b.blocker_id = ${uuid(one)}
+    union all select b.blocker_id from blocks b where b.blocked_id = ${uuid(one)}), false)`;
 }
 
 /** Blocking ends a friendship, so friends are never blocked. */

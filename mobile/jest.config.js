@@ -21,4 +21,4 @@ const project = (platform) => ({
 });
 
 // The first test of a run also waits for Babel.
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000 };
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000, maxWorkers: '100%' };

@@ -12,25 +12,6 @@ import { checkPushPermission, deliverPush, pushChannel } from '@/lib/push';
 import { page, renderScreen } from './render';
 
 jest.mock('expo-camera', () => ({ CameraView: 'CameraView', Camera: { requestCameraPermissionsAsync: jest.fn() } }));
-jest.mock('expo-notifications', () => {
-  const waiting = new Map();
-  const listen = () => ({ remove() {} });
-  return {
-    SchedulableTriggerInputTypes: { DATE: 'date' },
-    AndroidImportance: { HIGH: 4 },
-    setNotificationChannelAsync: async () => null,
-    getPermissionsAsync: async () => ({ granted: false, canAskAgain: true }),
-    requestPermissionsAsync: jest.fn(async () => ({ granted: false, canAskAgain: true })),
-    scheduleNotificationAsync: async (request) => waiting.set(request.identifier, request),
-    cancelScheduledNotificationAsync: async (key) => void waiting.delete(key),
-    getAllScheduledNotificationsAsync: async () => [...waiting.values()],
-    cancelAllScheduledNotificationsAsync: async () => waiting.clear(),
-    dismissAllNotificationsAsync: async () => {},
-    addNotificationReceivedListener: listen,
-    addNotificationResponseReceivedListener: listen,
-    getLastNotificationResponse: () => null,
-  };
-});
 
 const ORIGIN = 'http://localhost:3000';
 const record = { played: 0, wonWith: 0, lostWith: 0, wonAgainst: 0, lostAgainst: 0 };

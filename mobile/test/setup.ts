@@ -30,6 +30,26 @@ jest.mock('expo-secure-store', () => {
   };
 });
 
+jest.mock('expo-notifications', () => {
+  const waiting = new Map();
+  const listen = () => ({ remove() {} });
+  return {
+    SchedulableTriggerInputTypes: { DATE: 'date' },
+    AndroidImportance: { HIGH: 4 },
+    setNotificationChannelAsync: async () => null,
+    getPermissionsAsync: async () => ({ granted: false, canAskAgain: true }),
+    requestPermissionsAsync: jest.fn(async () => ({ granted: false, canAskAgain: true })),
+    scheduleNotificationAsync: async (request) => waiting.set(request.identifier, request),
+    cancelScheduledNotificationAsync: async (key) => void waiting.delete(key),
+    getAllScheduledNotificationsAsync: async () => [...waiting.values()],
+    cancelAllScheduledNotificationsAsync: async () => waiting.clear(),
+    dismissAllNotificationsAsync: async () => {},
+    addNotificationReceivedListener: listen,
+    addNotificationResponseReceivedListener: listen,
+    getLastNotificationResponse: () => null,
+  };
+});
+
 // Nothing is laid out under Jest, so the list is told its sizes.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const box = (height) => () => ({ x: 0, y: 0, width: 390, height });
